@@ -1,0 +1,32 @@
+const preset = require('jest-expo/jest-preset');
+
+const ESM_PACKAGES = [
+  'uuid',
+  'lucide-react-native',
+  '@lucide',
+  '@shopify/flash-list',
+  '@gorhom',
+  'nativewind',
+];
+const [ignorePattern, ...otherIgnorePatterns] = preset.transformIgnorePatterns;
+
+module.exports = {
+  ...preset,
+  testMatch: ['<rootDir>/__tests__/**/*.test.{ts,tsx}'],
+  modulePathIgnorePatterns: ['<rootDir>/dev/package.json', '<rootDir>/.cache'],
+  resolver: 'react-native-worklets/jest/resolver.js',
+  transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+  transformIgnorePatterns: [
+    ignorePattern.replace('(?!(', `(?!(${ESM_PACKAGES.join('|')}|`),
+    ...otherIgnorePatterns,
+  ],
+  moduleNameMapper: {
+    ...preset.moduleNameMapper,
+    // expo-router's testing library loads Reanimated's mock, which breaks the bottom sheet.
+    '^react-native-reanimated/mock$': '<rootDir>/node_modules/react-native-reanimated',
+  },
+  setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/test/jest-setup.ts'],
+  // The first render in a worker transforms the whole React Native module graph.
+  testTimeout: 60_000,
+};
