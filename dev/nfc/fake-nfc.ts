@@ -1,0 +1,116 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type {
+  NdefRecord,
+  NfcAvailability,
+  NfcService,
+  NfcSessionOutcome,
+  NfcTag,
+} from '../../lib/nfc/nfc-service';
+import { createTextRecord } from './create-text-record';
+
+const NTAG213_CAPACITY_BYTES = 137;
+const SMALL_CAPACITY_BYTES = 8;
+
+export const TAG_FAULTS = [
+  'none',
+  'unreadable',
+  'locked',
+  'small',
+  'lost-during-write',
+  'ignores-write',
+] as const;
+export type TagFault = (typeof TAG_FAULTS)[number];
+
+export interface NfcControls {
+  availability: NfcAvailability;
+  /** Applies to every tag that is tapped. */
+  tagFault: TagFault;
+  /** Output: whether a session is waiting for a tag. */
+  isWaitingForTag: boolean;
+  /** Output: the text of the last successful write. */
+  writtenText: string | null;
+}
+
+export interface FakeNfc extends NfcService {
+  controls: StoreApi<NfcControls>;
+  /** Taps a tag with one text record, or a blank tag for null. Ignored outside a session. */
+  tapTag: (text: string | null) => void;
+  tapTagWithRecords: (records: NdefRecord[]) => void;
+  /** Ends the waiting session as the system would, for example when the iOS sheet is dismissed. */
+  interruptSession: (outcome: 'cancelled' | 'failed') => void;
+}
+
+function createFakeTag(initialRecords: NdefRecord[], controls: StoreApi<NfcControls>): NfcTag {
+  const { tagFault } = controls.getState();
+  let records = initialRecords;
+
+  const readRecords = (): Promise<NdefRecord[]> =>
+    tagFault === 'unreadable'
+      ? Promise.reject(new Error('tagFault is "unreadable".'))
+      : Promise.resolve(records);
+
+  return {
+    getDetectedRecords: readRecords,
+    readRecords,
+    getWriteStatus: () =>
+      Promise.resolve({
+        access: tagFault === 'locked' ? 'read-only' : 'writable',
+        capacityBytes: tagFault === 'small' ? SMALL_CAPACITY_BYTES : NTAG213_CAPACITY_BYTES,
+      }),
+    writeText: (text) => {
+      if (tagFault === 'lost-during-write') {
+        return Promise.reject(new Error('tagFault is "lost-during-write".'));
+      }
+      if (tagFault !== 'ignores-write') {
+        records = [createTextRecord(text)];
+        controls.setState({ writtenText: text });
+      }
+      return Promise.resolve();
+    },
+  };
+}
+
+export function createFakeNfc(): FakeNfc {
+  const controls = createStore<NfcControls>(() => ({
+    availability: 'on',
+    tagFault: 'none',
+    isWaitingForTag: false,
+    writtenText: null,
+  }));
+  type SessionEvent = NfcTag | Exclude<NfcSessionOutcome, 'completed'>;
+  let resolveSessionEvent: ((event: SessionEvent) => void) | null = null;
+
+  function emitSessionEvent(event: SessionEvent): void {
+    resolveSessionEvent?.(event);
+    resolveSessionEvent = null;
+    controls.setState({ isWaitingForTag: false });
+  }
+
+  return {
+    controls,
+    tapTag: (text) =>
+      emitSessionEvent(createFakeTag(text === null ? [] : [createTextRecord(text)], controls)),
+    tapTagWithRecords: (records) => emitSessionEvent(createFakeTag(records, controls)),
+    interruptSession: emitSessionEvent,
+
+    getAvailability: () => Promise.resolve(controls.getState().availability),
+    subscribeToAvailability: (listener) =>
+      controls.subscribe(({ availability }, previous) => {
+        if (availability !== previous.availability) listener(availability);
+      }),
+    openNfcSettings: () => Promise.resolve(controls.setState({ availability: 'on' })),
+    runSession: async ({ signal, onTag }) => {
+      if (signal.aborted) return 'cancelled';
+      const cancelSession = (): void => emitSessionEvent('cancelled');
+      signal.addEventListener('abort', cancelSession);
+      const event = await new Promise<SessionEvent>((resolve) => {
+        resolveSessionEvent = resolve;
+        controls.setState({ isWaitingForTag: true });
+      });
+      signal.removeEventListener('abort', cancelSession);
+      if (typeof event === 'string') return event;
+      await onTag(event);
+      return 'completed';
+    },
+  };
+}
