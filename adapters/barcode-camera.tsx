@@ -1,0 +1,30 @@
+import { CameraView, type BarcodeSettings } from 'expo-camera';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import type { BarcodeCameraProps } from '@/lib/scanning/camera-service';
+
+/** Cards use Code 128. The other types are read so that they get "Card not recognised". */
+const BARCODE_SETTINGS: BarcodeSettings = {
+  barcodeTypes: ['code128', 'ean13', 'ean8', 'upc_a', 'qr'],
+};
+
+export function BarcodeCamera({
+  isActive,
+  isTorchOn,
+  onBarcode,
+  onError,
+}: BarcodeCameraProps): ReactNode {
+  // The `active` prop of CameraView is iOS only; unmounting releases the camera on both platforms.
+  if (!isActive) return null;
+
+  return (
+    <CameraView
+      style={StyleSheet.absoluteFill}
+      facing="back"
+      enableTorch={isTorchOn}
+      barcodeScannerSettings={BARCODE_SETTINGS}
+      onBarcodeScanned={({ data, cornerPoints }) => onBarcode({ data, corners: cornerPoints })}
+      onMountError={onError}
+    />
+  );
+}
