@@ -1,1 +1,4 @@
-export const printing = {} as const;
+export const printing = {
+  documentTitle: 'Trundle cards',
+  sizeNote: 'Print at 100%. Each card is 63 × 88 mm.',
+} as const;

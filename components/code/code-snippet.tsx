@@ -1,0 +1,15 @@
+import type { ReactElement } from 'react';
+import { Text, View } from 'react-native';
+import { tokenizePython } from '@/lib/python/tokenize-python';
+import { ColoredTokens } from './colored-tokens';
+
+/** A few lines of colored Python that wrap to the available width. */
+export function CodeSnippet({ code }: { code: string }): ReactElement {
+  return (
+    <View className="rounded-2xl bg-code px-4 py-3">
+      <Text className="font-mono text-sm leading-6">
+        <ColoredTokens tokens={tokenizePython(code)} />
+      </Text>
+    </View>
+  );
+}

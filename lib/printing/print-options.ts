@@ -1,0 +1,18 @@
+import type { PageSize } from './printer-service';
+
+export interface PrintOptions {
+  paper: 'a4' | 'letter';
+  sides: 'single' | 'double';
+  cardSet: 'deck' | 'class';
+}
+
+export const DEFAULT_PRINT_OPTIONS: PrintOptions = {
+  paper: 'a4',
+  sides: 'double',
+  cardSet: 'deck',
+};
+
+export const PAGE_SIZES: Record<PrintOptions['paper'], PageSize> = {
+  a4: { widthPoints: 595, heightPoints: 842 },
+  letter: { widthPoints: 612, heightPoints: 792 },
+};
