@@ -1,8 +1,8 @@
 export const code = {
   /** Screen reader labels, keyed by `LineMark`. */
   line: {
-    none: 'Line {{lineNumber}}: {{code}}',
-    active: 'Line {{lineNumber}}, running: {{code}}',
-    error: 'Line {{lineNumber}}, has a problem: {{code}}',
+    none: 'Line {{lineNumber, number}}: {{code}}',
+    active: 'Line {{lineNumber, number}}, running: {{code}}',
+    error: 'Line {{lineNumber, number}}, has a problem: {{code}}',
   },
 } as const;
