@@ -101,6 +101,7 @@ export async function connectRobotClient(
   deviceId: string,
   { signal, onConnectionLost }: ClientOptions,
 ): Promise<RobotClient> {
+  if (signal.aborted) throw new Error(`The connection attempt to ${deviceId} was aborted.`);
   const lineBuffer = createLineBuffer();
   let endpoint: ProtocolEndpoint | null = null;
   let isEstablished = false;

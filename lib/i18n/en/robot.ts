@@ -1,1 +1,3 @@
-export const robot = {} as const;
+export const robot = {
+  unnamed: 'Trundle robot',
+} as const;
