@@ -64,9 +64,7 @@ export function createSaveQueue(storage: KeyValueStorage, onSaveError: () => voi
     flushChanges,
     removeKeys: (isMatch) =>
       enqueueTask(async () => {
-        const storedKeys = (await storage.getAllKeys()).filter(isMatch);
-        // AsyncStorage rejects an empty key list.
-        if (storedKeys.length > 0) await storage.multiRemove(storedKeys);
+        await storage.multiRemove((await storage.getAllKeys()).filter(isMatch));
         for (const key of [...pendingChanges.keys()].filter(isMatch)) pendingChanges.delete(key);
       }),
   };
