@@ -30,3 +30,34 @@ export function getMarkerCells(markerId: number): boolean[][] {
     Array.from({ length: GRID_SIZE }, (_, column) => isWhiteCell(code, row, column)),
   );
 }
+
+/** Returns the code that the same cells spell after a clockwise quarter turn. */
+function rotateCode(code: number): number {
+  let rotatedCode = 0;
+  for (let row = 1; row <= CODE_SIZE; row++) {
+    for (let column = 1; column <= CODE_SIZE; column++) {
+      rotatedCode = (rotatedCode << 1) | Number(isWhiteCell(code, GRID_SIZE - 1 - column, row));
+    }
+  }
+  return rotatedCode;
+}
+
+/** Four entries for each marker id: its code after 0, 1, 2 and 3 clockwise quarter turns. */
+const ROTATED_CODES = MARKER_CODES.flatMap((code) => {
+  const quarterTurn = rotateCode(code);
+  const halfTurn = rotateCode(quarterTurn);
+  return [code, quarterTurn, halfTurn, rotateCode(halfTurn)];
+});
+
+export interface CodeMatch {
+  id: number;
+  /** Clockwise quarter turns from the upright marker to the cells as they were read. */
+  quarterTurnCount: number;
+}
+
+/** Matches exactly: correcting even one bit accepts markers of other dictionaries. */
+export function matchCode(code: number): CodeMatch | null {
+  'worklet';
+  const index = ROTATED_CODES.indexOf(code);
+  return index === -1 ? null : { id: Math.floor(index / 4), quarterTurnCount: index % 4 };
+}

@@ -20,3 +20,22 @@ export interface DetectedMarker {
   /** Top-left, top-right, bottom-right, bottom-left in the marker's own orientation. */
   corners: Quad;
 }
+
+/** A light-to-dark transition on a scanned row. */
+export interface Edge {
+  /** Index in the frame's data of the first pixel below `threshold`. */
+  index: number;
+  /** Index of the pixel where the luminance stops falling. */
+  darkestIndex: number;
+  /** The luminance halfway between the light and the dark side. */
+  threshold: number;
+  contrast: number;
+}
+
+/** The boundary of a dark region, with the dark side on the right of the direction of travel. */
+export interface Contour {
+  /** Evenly spaced samples; empty if the contour is too short for a marker. */
+  points: Point[];
+  isClosed: boolean;
+  stepCount: number;
+}
