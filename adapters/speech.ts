@@ -21,7 +21,7 @@ const OUTCOME_BY_ERROR_CODE: Partial<Record<ExpoSpeechRecognitionErrorCode, Spee
   'speech-timeout': 'no-speech',
   'not-allowed': 'denied',
   // Android's code for a missing permission. On iOS it means that dictation is switched off.
-  'service-not-allowed': 'denied',
+  'service-not-allowed': Platform.OS === 'android' ? 'denied' : 'unsupported',
   'language-not-supported': 'unsupported',
 };
 
@@ -51,7 +51,7 @@ async function getAvailability(): Promise<SpeechAvailability> {
 function runRecognizer(locale: string, options: SpeechOptions): Promise<SpeechOutcome> {
   const { expectedPhrases, signal, onTranscript } = options;
   const abortRecognizer = (): void => Recognizer.abort();
-  // On iOS the recognizer leaves the audio session in a recording mode that mutes other sounds.
+  // On iOS the recognizer leaves the audio session in a recording mode, which lowers other sounds.
   const audioCategory = Platform.OS === 'ios' && Recognizer.getAudioSessionCategoryAndOptionsIOS();
 
   return new Promise((resolve) => {

@@ -6,20 +6,7 @@ import type {
   NfcSessionOutcome,
   NfcTag,
 } from '../../lib/nfc/nfc-service';
-import { createTextRecord } from './create-text-record';
-
-const NTAG213_CAPACITY_BYTES = 137;
-const SMALL_CAPACITY_BYTES = 8;
-
-export const TAG_FAULTS = [
-  'none',
-  'unreadable',
-  'locked',
-  'small',
-  'lost-during-write',
-  'ignores-write',
-] as const;
-export type TagFault = (typeof TAG_FAULTS)[number];
+import { createFakeTag, createTextRecord, type TagFault } from './fake-tag';
 
 export interface NfcControls {
   availability: NfcAvailability;
@@ -40,36 +27,6 @@ export interface FakeNfc extends NfcService {
   interruptSession: (outcome: 'cancelled' | 'failed') => void;
 }
 
-function createFakeTag(initialRecords: NdefRecord[], controls: StoreApi<NfcControls>): NfcTag {
-  const { tagFault } = controls.getState();
-  let records = initialRecords;
-
-  const readRecords = (): Promise<NdefRecord[]> =>
-    tagFault === 'unreadable'
-      ? Promise.reject(new Error('tagFault is "unreadable".'))
-      : Promise.resolve(records);
-
-  return {
-    getDetectedRecords: readRecords,
-    readRecords,
-    getWriteStatus: () =>
-      Promise.resolve({
-        access: tagFault === 'locked' ? 'read-only' : 'writable',
-        capacityBytes: tagFault === 'small' ? SMALL_CAPACITY_BYTES : NTAG213_CAPACITY_BYTES,
-      }),
-    writeText: (text) => {
-      if (tagFault === 'lost-during-write') {
-        return Promise.reject(new Error('tagFault is "lost-during-write".'));
-      }
-      if (tagFault !== 'ignores-write') {
-        records = [createTextRecord(text)];
-        controls.setState({ writtenText: text });
-      }
-      return Promise.resolve();
-    },
-  };
-}
-
 export function createFakeNfc(): FakeNfc {
   const controls = createStore<NfcControls>(() => ({
     availability: 'on',
@@ -86,11 +43,15 @@ export function createFakeNfc(): FakeNfc {
     controls.setState({ isWaitingForTag: false });
   }
 
+  function tapTagWithRecords(records: NdefRecord[]): void {
+    const onWrite = (writtenText: string): void => controls.setState({ writtenText });
+    emitSessionEvent(createFakeTag(records, controls.getState().tagFault, onWrite));
+  }
+
   return {
     controls,
-    tapTag: (text) =>
-      emitSessionEvent(createFakeTag(text === null ? [] : [createTextRecord(text)], controls)),
-    tapTagWithRecords: (records) => emitSessionEvent(createFakeTag(records, controls)),
+    tapTag: (text) => tapTagWithRecords(text === null ? [] : [createTextRecord(text)]),
+    tapTagWithRecords,
     interruptSession: emitSessionEvent,
 
     getAvailability: () => Promise.resolve(controls.getState().availability),
