@@ -23,7 +23,7 @@ describe.each([
 
   test('removes only the given keys', async () => {
     const storage = createStorage();
-    for (const key of ['robot', 'settings', 'programs']) await storage.setItem(key, '');
+    for (const key of ['robot', 'settings', 'programs']) await storage.setItem(key, 'value');
     await storage.multiRemove(['settings', 'programs', 'missing']);
 
     expect(await storage.getAllKeys()).toEqual(['robot']);

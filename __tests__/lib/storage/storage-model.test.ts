@@ -24,13 +24,16 @@ function createProgramAction(act) {
 }
 
 async function restartAndCheck(model) {
-  for (const { state, allowedStates } of await model.restartApp()) {
-    expect(allowedStates).toContainEqual(state);
-  }
-  expect(model.getApp().getPrograms()).toMatchObject({ status: 'ready', unreadableIds: [] });
+  const results = await model.restartApp();
+  for (const { state, allowedStates } of results) expect(allowedStates).toContainEqual(state);
+
+  const { status, summaries, unreadableIds } = model.getApp().getPrograms();
+  const existingIds = results.filter(({ state }) => state).map(({ programId }) => programId);
+  expect({ status, unreadableIds }).toEqual({ status: 'ready', unreadableIds: [] });
+  expect(summaries.map(({ id }) => id).sort()).toEqual(existingIds.sort());
 }
 
-/** Stops after `seed` selects 0 to 7 of the writes that are starting, or halfway through one. */
+/** Lets 0 to 7 writes land, chosen by `seed`, and stops between two writes or inside one. */
 function advanceIntoWrites(seed) {
   return jest.advanceTimersByTimeAsync(((seed % 16) * WRITE_LATENCY_MS) / 2);
 }
