@@ -1,5 +1,7 @@
 import type { CameraService } from '@/lib/scanning/camera-service';
 import { createCameraControls, type CameraControlsStore } from './camera-controls';
+import { FakeBarcodeCamera } from './fake-barcode-camera';
+import { FakeMarkerCamera } from './fake-marker-camera';
 
 export interface FakeCamera extends CameraService {
   controls: CameraControlsStore;
@@ -23,7 +25,7 @@ export function createFakeCamera(): FakeCamera {
       const { hasCamera, hasTorch } = controls.getState();
       return Promise.resolve(hasCamera ? { hasTorch } : null);
     },
-    MarkerCamera: () => null,
-    BarcodeCamera: () => null,
+    MarkerCamera: (props) => <FakeMarkerCamera {...props} controls={controls} />,
+    BarcodeCamera: (props) => <FakeBarcodeCamera {...props} controls={controls} />,
   };
 }
