@@ -20,11 +20,6 @@ module.exports = {
     ignorePattern.replace('(?!(', `(?!(${ESM_PACKAGES.join('|')}|`),
     ...otherIgnorePatterns,
   ],
-  moduleNameMapper: {
-    ...preset.moduleNameMapper,
-    // expo-router's testing library loads Reanimated's mock, which breaks the bottom sheet.
-    '^react-native-reanimated/mock$': '<rootDir>/node_modules/react-native-reanimated',
-  },
   setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/jest-setup.ts'],
   // The first render in a worker transforms the whole React Native module graph.

@@ -17,6 +17,27 @@ export const common = {
     'block-limit': 'This program is full. It can hold 200 blocks.',
     'code-locked': 'This program uses edited code. Revert to blocks to change them.',
   },
+  problem: {
+    unknownRoute: { title: 'Wrong turn!', message: 'There is nothing here. Let’s drive back.' },
+    missingProgram: { title: 'That program is not here', message: 'It may have been deleted.' },
+    unreadableProgram: {
+      title: 'This program won’t open',
+      message: 'Trundle could not read it, and has not changed it. Try again, or pick another one.',
+    },
+    renderError: {
+      title: 'Oops, Trundle hit a bump',
+      message: 'This screen stopped working. Your programs are still here.',
+    },
+  },
+  block: {
+    closerNote: 'of {{opener}}',
+    loopProgress: '{{iteration, number}} of {{total, number}}',
+    label: 'Block {{position, number}}: {{description}}',
+    depth_one: 'inside {{count}} block',
+    depth_other: 'inside {{count}} blocks',
+    active: 'running now',
+    error: 'has a problem',
+  },
   category: { control: 'Control', movement: 'Movement', action: 'Action', mode: 'Mode' },
   param: {
     distance: 'Distance',
