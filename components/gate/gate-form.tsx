@@ -16,11 +16,7 @@ export function GateForm({ onPass }: { onPass: () => void }): ReactElement {
   const [answer, setAnswer] = useState('');
   const [wasWrong, setWasWrong] = useState(false);
 
-  const factors = {
-    multiplicand: String(question.multiplicand),
-    multiplier: String(question.multiplier),
-  };
-  const spokenQuestion = t('gate.spokenQuestion', factors);
+  const spokenQuestion = t('gate.spokenQuestion', { ...question });
   useAnnouncement(wasWrong ? `${t('gate.wrongAnswer')} ${spokenQuestion}` : null);
 
   function submitAnswer(): void {
@@ -47,7 +43,7 @@ export function GateForm({ onPass }: { onPass: () => void }): ReactElement {
           aria-label={spokenQuestion}
           maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         >
-          {t('gate.question', factors)}
+          {t('gate.question', { ...question })}
         </Text>
         <View className="min-w-28 items-center rounded-[20px] border-2 border-primary bg-primary-soft px-3 py-2">
           <Text

@@ -5,9 +5,10 @@ import { useStores } from '@/lib/app-context';
 interface Gate {
   /** True from the first correct answer until the calling component unmounts. */
   hasBeenPassed: boolean;
-  /** Like `hasBeenPassed`, but false again once the app has been in the background. */
+  /** Like `hasBeenPassed`, but false again after `closeGate` or a background event. */
   isOpen: boolean;
   passGate: () => void;
+  closeGate: () => void;
 }
 
 /** The gate of one component: an answer given to another component does not open it. */
@@ -24,5 +25,6 @@ export function useGate(): Gate {
       setHasBeenPassed(true);
       openGate();
     },
+    closeGate,
   };
 }

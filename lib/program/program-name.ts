@@ -28,7 +28,7 @@ function findUnusedName(
 
 export function createDefaultName(usedNames: readonly string[]): string {
   return findUnusedName(usedNames, usedNames.length + 1, (number) =>
-    i18n.t('home.defaultName', { number: String(number) }),
+    i18n.t('home.defaultName', { number }),
   );
 }
 

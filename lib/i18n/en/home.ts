@@ -4,7 +4,7 @@ export const home = {
   printCards: 'Print the cards',
   cardLibrary: 'Card Library',
   settings: 'Settings',
-  defaultName: 'Program {{number}}',
+  defaultName: 'Program {{number, number}}',
   couldNotSave: 'Could not save',
   programLimit: 'Trundle can keep 500 programs. Delete one to make room.',
   empty: {

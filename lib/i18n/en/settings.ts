@@ -1,1 +1,64 @@
-export const settings = {} as const;
+export const settings = {
+  title: 'Settings',
+  robot: {
+    title: 'My robot',
+    none: 'No robot yet',
+    connect: 'Connect a robot',
+    connected: 'Connected',
+    connecting: 'Connecting…',
+    notConnected: 'Not connected',
+    find: 'Find my robot',
+    findDescription: 'It will flash and beep',
+    found: 'Look for the robot that flashes and beeps.',
+    notFound: 'Could not reach {{name}}. Is it switched on?',
+    notFoundAction: 'Search',
+    forget: 'Forget',
+    forgetDescription: 'Disconnect and free it for someone else',
+    forgotten: '{{name}} is forgotten',
+  },
+  feedback: { title: 'Sound and vibration', sound: 'Sound', vibration: 'Vibration' },
+  grownUps: 'For grown-ups',
+  /** `programs` and `everything` are keyed by the `scope` of a `DeletionRow`. */
+  deletion: {
+    programs: {
+      label: 'Clear programs for the next group',
+      description: 'Keeps the robot and settings',
+      title: 'Clear all programs?',
+      message_zero: 'There are no programs to delete. The robot and settings stay.',
+      message_one: 'This deletes 1 program for good. The robot and settings stay.',
+      message_other: 'This deletes {{count}} programs for good. The robot and settings stay.',
+      messageUncounted: 'This deletes every program for good. The robot and settings stay.',
+      confirm: 'Clear programs',
+      done: 'Programs cleared. Ready for the next group!',
+    },
+    everything: {
+      label: 'Delete all data',
+      description: 'Programs, robot and settings',
+      title: 'Delete all data?',
+      message_zero: 'There are no programs. This deletes the remembered robot and the settings.',
+      message_one: 'This deletes 1 program, the remembered robot and the settings for good.',
+      message_other:
+        'This deletes {{count}} programs, the remembered robot and the settings for good.',
+      messageUncounted:
+        'This deletes every program, the remembered robot and the settings for good.',
+      confirm: 'Delete everything',
+      done: 'All data deleted',
+    },
+    failed: 'Could not delete everything. Please try again.',
+  },
+  about: {
+    title: 'About Trundle',
+    description: 'Version, privacy and licences',
+    version: 'Version {{version}}',
+    tagline: 'Scan cards, build a program and drive a real robot car.',
+    privacy: 'Privacy',
+    noAccounts: 'No accounts, adverts or analytics.',
+    onDevice:
+      'Programs and settings stay on this device. Running a program sends it only to your robot.',
+    notRecorded: 'Camera pictures and speech are read on this device and never saved.',
+    deletable: '“Delete all data” in Settings removes everything that Trundle has kept.',
+    licenses: 'Licences',
+    noNotice: 'Its authors publish it under this licence, with no notice of their own.',
+    licensesDescription: 'Trundle is built with this open-source software and these fonts.',
+  },
+} as const;
