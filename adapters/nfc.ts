@@ -89,7 +89,8 @@ export function createDeviceNfc(): NfcService {
   });
 
   return {
-    getAvailability,
+    // The library rejects when it cannot reach the NFC adapter.
+    getAvailability: () => getAvailability().catch(() => 'unsupported'),
     subscribeToAvailability: (listener) => {
       listeners.add(listener);
       return () => listeners.delete(listener);

@@ -80,9 +80,9 @@ export function createWordMatcher(words: readonly string[]): (queryWord: string)
   return (queryWord) => {
     const mayBeMisspelled =
       queryWord.length >= MIN_MISSPELLING_LENGTH && !words.includes(queryWord);
-    const matches: WordMatches = mayBeMisspelled
+    const matches = mayBeMisspelled
       ? matchMisspelling(getWordForms(queryWord), vocabulary)
-      : new Map();
+      : new Map<string, number>();
     for (const word of words.filter((word) => word.startsWith(queryWord))) {
       matches.set(word, word === queryWord ? SIMILARITY.exact : SIMILARITY.prefix);
     }

@@ -1,1 +1,37 @@
-export const library = {} as const;
+export const library = {
+  title: 'Card Library',
+  categories: 'Kinds of card',
+  searchLabel: 'Find a card',
+  clearSearch: 'Clear search',
+  noMatch: {
+    title: 'No card matches',
+    message: 'Try a word like “turn”, “lights” or “beep”.',
+    showAll: 'Show all cards',
+  },
+  resultCount_one: '{{count}} card found',
+  resultCount_other: '{{count}} cards found',
+  voice: {
+    start: 'Say a card',
+    stop: 'Stop listening',
+    listening: 'Listening…',
+    denied: 'To say a card, allow the microphone.',
+    unsupported: 'Voice search is not on this device. Type to find a card.',
+    'no-speech': 'Nothing was heard. Tap the microphone and say a card.',
+    failed: 'Listening did not work. Try again, or type the card.',
+  },
+
+  categoryCard: '{{category}} card',
+  params: 'You can change',
+  paramRange: '{{min, number}} to {{max}}',
+  paramDefault: 'Starts as {{value}}',
+  python: 'In Python',
+  add: 'Add to program',
+  addsToProgram: 'It goes at the end of “{{name}}”.',
+  addsToNewProgram: 'It starts a new program.',
+  addToNewProgram: 'Add to a new program',
+  quickAdd: 'Add {{label}}',
+  added: '{{label}} added to “{{name}}”',
+  openProgram: 'Open',
+  emptyProgram: 'Tap + to add a card',
+  undoAdd: 'Undo last card',
+} as const;
