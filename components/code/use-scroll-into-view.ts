@@ -7,7 +7,10 @@ export interface ScrollRange {
   end: number;
 }
 
-type ScrollHandlers = Pick<ScrollViewProps, 'onLayout' | 'onScroll' | 'onContentSizeChange'>;
+type ScrollHandlers = Pick<
+  ScrollViewProps,
+  'onLayout' | 'onContentSizeChange' | 'onScroll' | 'scrollEventThrottle'
+>;
 
 /**
  * Calls `scrollTo` with the nearest offset that shows `range`, whenever the range moves or the
@@ -34,6 +37,7 @@ export function useScrollIntoView(
     onLayout: ({ nativeEvent: { layout } }) =>
       setViewportSize(axis === 'x' ? layout.width : layout.height),
     onContentSizeChange: (width, height) => setContentSize(axis === 'x' ? width : height),
+    scrollEventThrottle: 16,
     onScroll: ({ nativeEvent }) => {
       offsetRef.current = nativeEvent.contentOffset[axis];
     },

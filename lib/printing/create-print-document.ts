@@ -1,10 +1,9 @@
 import { i18n } from '../i18n/i18n';
-import type { CardFace } from './card-artwork';
-import { createSheets } from './create-sheets';
+import { createPages } from './create-sheets';
 import { createPageSvg } from './page-artwork';
 import { PAGE_SIZES, type PrintOptions } from './print-options';
 import type { PageSize, PrintDocument } from './printer-service';
-import { CARD_FONT_FAMILY, createElement } from './svg-elements';
+import { CARD_FONT_FAMILY } from './svg-elements';
 
 // Each page is sized as 100 % of the paper's width, never in mm. WebKit prints a CSS pixel as
 // 0.8 pt instead of 0.75 pt, so on iOS a card of "63mm" would come out 67 mm wide.
@@ -22,12 +21,10 @@ function createStyleSheet({ widthPoints, heightPoints }: PageSize, fontBase64: s
   `;
 }
 
-/** The whole set as HTML. When double-sided, each page of fronts is followed by its backs. */
 export function createPrintDocument(options: PrintOptions, fontBase64: string): PrintDocument {
   const pageSize = PAGE_SIZES[options.paper];
-  const faces: CardFace[] = options.sides === 'double' ? ['front', 'back'] : ['front'];
-  const pages = createSheets(options.cardSet).flatMap((cards) =>
-    faces.map((face) => createElement('section', {}, [createPageSvg(cards, face, pageSize)])),
+  const pages = createPages(options).map(
+    (page) => `<section>${createPageSvg(page, pageSize)}</section>`,
   );
   const title = i18n.t('printing.documentTitle');
   const html = `<!doctype html>

@@ -1,5 +1,6 @@
 import type { CardDef } from '../cards/card-def';
 import { CARDS } from '../cards/deck';
+import type { CardFace } from './card-artwork';
 import type { PrintOptions } from './print-options';
 
 export const COLUMN_COUNT = 3;
@@ -21,5 +22,21 @@ export function createSheets(cardSet: PrintOptions['cardSet']): CardDef[][] {
   const cards = CARDS.flatMap((card) => Array<CardDef>(copyCounts[card.id] ?? 1).fill(card));
   return Array.from({ length: Math.ceil(cards.length / CARDS_PER_SHEET) }, (_, sheetIndex) =>
     cards.slice(sheetIndex * CARDS_PER_SHEET, (sheetIndex + 1) * CARDS_PER_SHEET),
+  );
+}
+
+/** One side of a sheet. */
+export interface PrintPage {
+  /** 1-based. */
+  sheetNumber: number;
+  face: CardFace;
+  cards: readonly CardDef[];
+}
+
+/** When double-sided, each page of fronts is followed by the page of their backs. */
+export function createPages({ cardSet, sides }: PrintOptions): PrintPage[] {
+  const faces: CardFace[] = sides === 'double' ? ['front', 'back'] : ['front'];
+  return createSheets(cardSet).flatMap((cards, sheetIndex) =>
+    faces.map((face) => ({ sheetNumber: sheetIndex + 1, face, cards })),
   );
 }

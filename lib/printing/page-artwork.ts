@@ -1,7 +1,6 @@
-import type { CardDef } from '../cards/card-def';
 import { i18n } from '../i18n/i18n';
-import { drawCardFace, type CardFace } from './card-artwork';
-import { COLUMN_COUNT, ROW_COUNT } from './create-sheets';
+import { drawCardFace } from './card-artwork';
+import { COLUMN_COUNT, ROW_COUNT, type PrintPage } from './create-sheets';
 import type { PageSize } from './printer-service';
 import {
   CARD_HEIGHT,
@@ -48,7 +47,7 @@ function drawSizeNote(): string {
   });
 }
 
-function drawCards(cards: readonly CardDef[], face: CardFace): string[] {
+function drawCards({ cards, face }: PrintPage): string[] {
   return cards.map((card, index) => {
     const frontColumnIndex = index % COLUMN_COUNT;
     // Turning the sheet over its long edge reverses the columns.
@@ -63,16 +62,12 @@ function drawCards(cards: readonly CardDef[], face: CardFace): string[] {
  * One side of a sheet, as wide as the page, with the cards centered. Only the front has cut
  * marks: a printer shifts the back a little, which would leave its marks inside the cards.
  */
-export function createPageSvg(
-  cards: readonly CardDef[],
-  face: CardFace,
-  { widthPoints, heightPoints }: PageSize,
-): string {
+export function createPageSvg(page: PrintPage, { widthPoints, heightPoints }: PageSize): string {
   const width = widthPoints * UNITS_PER_POINT;
   const height = heightPoints * UNITS_PER_POINT;
   const transform = `translate(${(width - GRID_WIDTH) / 2} ${(height - GRID_HEIGHT) / 2})`;
-  const guides = face === 'front' ? [drawCutMarks(), drawSizeNote()] : [];
+  const guides = page.face === 'front' ? [drawCutMarks(), drawSizeNote()] : [];
   return createSvg(width, height - BOTTOM_CLEARANCE, [
-    createElement('g', { transform }, [...drawCards(cards, face), ...guides]),
+    createElement('g', { transform }, [...drawCards(page), ...guides]),
   ]);
 }

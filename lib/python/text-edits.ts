@@ -26,6 +26,12 @@ export function getCaretLocation(
   };
 }
 
+/** Replaces the whole text and keeps the caret's index, as far as `text` reaches. */
+export function replaceText({ selection }: EditorText, text: string): EditorText {
+  const caretIndex = Math.min(selection.start, text.length);
+  return { text, selection: { start: caretIndex, end: caretIndex } };
+}
+
 /** Replaces the selection with `insertedText` and puts the caret after it. */
 export function insertText({ text, selection }: EditorText, insertedText: string): EditorText {
   const caretIndex = selection.start + insertedText.length;
