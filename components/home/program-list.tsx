@@ -1,0 +1,68 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+import { Text } from '@/components/ui/text';
+import { useStores } from '@/lib/app-context';
+import type { ProgramListItem } from '@/lib/program/program-list';
+import { ProgramOptionsSheet } from './program-options-sheet';
+import { ProgramRow } from './program-row';
+import { useCurrentTime } from './use-current-time';
+import { useProgramActions } from './use-program-actions';
+
+/** Includes a small tablet in portrait. */
+const TWO_COLUMN_MIN_WIDTH = 700;
+const CONTENT_STYLE = { paddingHorizontal: 10, paddingBottom: 8 };
+// FlashList would otherwise keep the rows still and add a new program above the visible area.
+const VISIBLE_CONTENT_POSITION = { disabled: true };
+
+export function ProgramList({ items }: { items: readonly ProgramListItem[] }): ReactElement {
+  const { t } = useTranslation();
+  const { programs } = useStores();
+  const { showProgram } = useProgramActions();
+  const now = useCurrentTime();
+  const columnCount = useWindowDimensions().width >= TWO_COLUMN_MIN_WIDTH ? 2 : 1;
+  const listRef = useRef<FlashListRef<ProgramListItem>>(null);
+  const [optionsProgramId, setOptionsProgramId] = useState<string | null>(null);
+
+  // A program that is created, copied, renamed or edited moves to the top.
+  const firstProgramId = items[0]?.id;
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, skipFirstItemOffset: true });
+  }, [firstProgramId]);
+
+  async function showOptions(programId: string): Promise<void> {
+    await programs.getState().openProgram(programId);
+    setOptionsProgramId(programId);
+  }
+
+  return (
+    <>
+      <FlashList
+        ref={listRef}
+        data={items}
+        numColumns={columnCount}
+        keyExtractor={({ id }) => id}
+        maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
+        contentContainerStyle={CONTENT_STYLE}
+        ListHeaderComponent={
+          <Text variant="heading" className="px-2.5 pb-1 pt-2 text-lg text-muted-foreground">
+            {t('home.myPrograms')}
+          </Text>
+        }
+        renderItem={({ item }) => (
+          <ProgramRow
+            item={item}
+            now={now}
+            onOpen={() => showProgram(item.id)}
+            onShowOptions={() => void showOptions(item.id)}
+          />
+        )}
+      />
+      <ProgramOptionsSheet
+        item={items.find(({ id }) => id === optionsProgramId)}
+        onClose={() => setOptionsProgramId(null)}
+      />
+    </>
+  );
+}
