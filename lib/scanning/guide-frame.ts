@@ -1,8 +1,7 @@
 import type { Point } from '../aruco/types';
-import { getCenter } from './get-center';
 import {
   centerRect,
-  containsPoint,
+  isPointInRect,
   getCoverRect,
   type FrameGeometry,
   type Rect,
@@ -31,8 +30,7 @@ export function getBarcodeGuideRect(previewSize: Size): Rect {
   return centerRect({ width, height: width * BARCODE_GUIDE.heightPerWidth }, previewSize);
 }
 
-/** A barcode with no `corners` has no known position, and counts. */
-export function isBarcodeInGuide(corners: readonly Point[], previewSize: Size): boolean {
-  if (corners.length === 0) return true;
-  return containsPoint(getBarcodeGuideRect(previewSize), getCenter(corners));
+/** A barcode whose `center` is not known counts. */
+export function isBarcodeInGuide(center: Point | null, previewSize: Size): boolean {
+  return center === null || isPointInRect(center, getBarcodeGuideRect(previewSize));
 }

@@ -32,7 +32,7 @@ export function centerRect(size: Size, container: Size): Rect {
   };
 }
 
-export function containsPoint(rect: Rect, { x, y }: Point): boolean {
+export function isPointInRect({ x, y }: Point, rect: Rect): boolean {
   return x >= rect.x && x <= rect.x + rect.width && y >= rect.y && y <= rect.y + rect.height;
 }
 
