@@ -7,7 +7,8 @@ import type { RobotClient } from './robot-client';
 import type { RobotStore } from './robot-store';
 import { createSendingRun, IDLE_RUN, isRunActive, reduceRun, type RunState } from './run-state';
 
-type StartRunResult = 'started' | 'no-robot' | 'already-running' | 'invalid-program';
+type StartRunResult =
+  'started' | 'no-robot' | 'already-running' | 'invalid-program' | 'in-background';
 
 export interface RunStoreState {
   run: RunState;
@@ -22,6 +23,8 @@ export interface RunStoreState {
 export type RunStore = StoreApi<RunStoreState>;
 
 export function createRunStore(robot: RobotStore, system: SystemService): RunStore {
+  let isInBackground = false;
+
   function getClient(): RobotClient | null {
     const { connection } = robot.getState();
     return connection.phase === 'connected' ? connection.client : null;
@@ -34,6 +37,7 @@ export function createRunStore(robot: RobotStore, system: SystemService): RunSto
       if (!canRunProgram(program)) return 'invalid-program';
       if (isRunActive(get().run.phase)) return 'already-running';
       if (!client) return 'no-robot';
+      if (isInBackground) return 'in-background';
       client.runProgram(getProgramCode(program), (event) =>
         set({ run: reduceRun(get().run, event) }),
       );
@@ -54,7 +58,8 @@ export function createRunStore(robot: RobotStore, system: SystemService): RunSto
   });
   // Timers pause in the background, so the keep-alive could not continue.
   system.subscribeToAppActivity((activity) => {
-    if (activity === 'background') store.getState().stopRun();
+    isInBackground = activity === 'background';
+    if (isInBackground) store.getState().stopRun();
   });
 
   return store;

@@ -38,6 +38,14 @@ it('does not start an invalid program', async () => {
   expect(run.getState().startRun(buildProgram(['start', 'beep']))).toBe('invalid-program');
 });
 
+it('does not start in the background', async () => {
+  const { run, system } = await launchConnected();
+
+  system.controls.setState({ activity: 'background' });
+
+  expect(run.getState().startRun(SHORT_PROGRAM)).toBe('in-background');
+});
+
 it('sends edited code as written', async () => {
   const { run, log } = await launchConnected();
   const editedCode = 'print("héllo")\r\n\t\n';

@@ -1,0 +1,74 @@
+import { router, useNavigation } from 'expo-router';
+import { useEffect, type ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { useStores } from '@/lib/app-context';
+import { useFeedback } from '@/lib/feedback/use-feedback';
+import type { Program } from '@/lib/program/program';
+import { findScanProblem } from '@/lib/robot/find-scan-problem';
+import type { RobotIdentity } from '@/lib/robot/nearby-robots';
+import { ConnectionView } from './connection-view';
+import { RobotListView } from './robot-list-view';
+import { ScanProblemView } from './scan-problem-view';
+
+/** Scans whenever the screen has nothing else to show, and stops when it closes. */
+function useScanLifecycle(): void {
+  const { robot } = useStores();
+  const isIdle = useStore(
+    robot,
+    ({ scanPhase, connection }) => scanPhase === 'idle' && connection.phase === 'disconnected',
+  );
+
+  useEffect(() => {
+    if (isIdle) void robot.getState().startScan();
+  }, [robot, isIdle]);
+
+  useEffect(() => {
+    const { connection, startScan, stopScan } = robot.getState();
+    const isFailureFromEarlierVisit = connection.phase === 'failed';
+    if (isFailureFromEarlierVisit) void startScan();
+    return stopScan;
+  }, [robot]);
+}
+
+/** `runProgramId` names an open program that runs as soon as the user has picked a robot. */
+export function ConnectScreen({ runProgramId }: { runProgramId?: string }): ReactElement {
+  const { robot, run, programs } = useStores();
+  const navigation = useNavigation();
+  const playFeedback = useFeedback();
+  const connection = useStore(robot, (state) => state.connection);
+  const problem = useStore(robot, findScanProblem);
+  const waitingProgram = useStore(programs, (state) =>
+    Object.values(state.programs).find(({ id }) => id === runProgramId),
+  );
+  useScanLifecycle();
+
+  function runProgram(program: Program): void {
+    run.getState().startRun(program);
+    router.replace(`/program/${program.id}/run`);
+  }
+
+  async function connectRobot(identity: RobotIdentity): Promise<void> {
+    const isConnected = await robot.getState().connectRobot(identity);
+    // The attempt continues after the user goes back, but must not start the car then.
+    if (!isConnected || !navigation.isFocused()) return;
+    playFeedback({ haptic: 'success' });
+    if (waitingProgram) runProgram(waitingProgram);
+  }
+
+  if (connection.phase !== 'disconnected') {
+    return (
+      <ConnectionView
+        connection={connection}
+        onRetry={() => void connectRobot(connection.robot)}
+        onRun={waitingProgram && (() => runProgram(waitingProgram))}
+      />
+    );
+  }
+  if (problem) return <ScanProblemView problem={problem} />;
+  return (
+    <RobotListView
+      programName={waitingProgram?.name}
+      onPick={(identity) => void connectRobot(identity)}
+    />
+  );
+}

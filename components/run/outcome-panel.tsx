@@ -1,0 +1,45 @@
+import { useEffect, type ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+import { Mascot } from '@/components/ui/mascot';
+import { mergeClassNames } from '@/components/ui/merge-class-names';
+import { Panel } from '@/components/ui/panel';
+import { Text } from '@/components/ui/text';
+import { useAnnouncement } from '@/components/ui/use-announcement';
+import { useFeedback } from '@/lib/feedback/use-feedback';
+import type { RunOutcome } from '@/lib/robot/describe-run';
+
+const PRESENTATIONS = {
+  done: {
+    expression: 'cheering',
+    className: 'border-success bg-success-soft',
+    feedback: { sound: 'done', haptic: 'success' },
+  },
+  stopped: { expression: 'sleepy', className: '', feedback: { haptic: 'impact' } },
+  error: {
+    expression: 'worried',
+    className: 'border-destructive-text bg-destructive-soft',
+    feedback: { sound: 'error', haptic: 'error' },
+  },
+} as const;
+
+/** At least as tall as the Stop button, whose position it takes. */
+export function OutcomePanel({ phase, title, message, errorText }: RunOutcome): ReactElement {
+  const playFeedback = useFeedback();
+  const { expression, className, feedback } = PRESENTATIONS[phase];
+
+  useAnnouncement([title, message, errorText].filter(Boolean).join('. '));
+  useEffect(() => playFeedback(feedback), [playFeedback, feedback]);
+
+  return (
+    <Panel className={mergeClassNames('max-h-48 min-h-24', className)}>
+      <ScrollView contentContainerClassName="grow flex-row items-center gap-3 px-4 py-3">
+        <Mascot size={64} expression={expression} />
+        <View className="flex-1">
+          <Text variant={phase === 'error' ? 'heading' : 'title'}>{title}</Text>
+          {message !== null && <Text className="leading-5">{message}</Text>}
+          {errorText !== null && <Text className="mt-1 font-mono text-sm">{errorText}</Text>}
+        </View>
+      </ScrollView>
+    </Panel>
+  );
+}
