@@ -22,7 +22,7 @@ export function FakeBarcodeCamera({
   useFrameTimer(isActive, () => {
     if (controls.getState().isBarcodeCameraFailing) return onError();
     for (const placedCard of cards) {
-      onBarcode({ data: placedCard.card.barcode, corners: [getBarcodeCenter(placedCard)] });
+      onBarcode({ data: placedCard.card.barcode, center: getBarcodeCenter(placedCard) });
     }
   });
 

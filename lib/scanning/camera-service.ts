@@ -29,8 +29,8 @@ export interface MarkerCameraProps<Detection> extends CameraViewProps {
 
 export interface Barcode {
   data: string;
-  /** In preview coordinates. Empty when the platform does not locate the barcode. */
-  corners: readonly Point[];
+  /** In preview coordinates. Null when the platform does not locate the barcode. */
+  center: Point | null;
 }
 
 export interface BarcodeCameraProps extends CameraViewProps {

@@ -12,20 +12,15 @@ describe('getMarkerGuideRect', () => {
 });
 
 describe('isBarcodeInGuide', () => {
-  const getCorners = (y) => [
-    { x: 100, y },
-    { x: 290, y },
-  ];
-
   it('counts a barcode in the middle of the preview', () => {
-    expect(isBarcodeInGuide(getCorners(350), PREVIEW_SIZE)).toBe(true);
+    expect(isBarcodeInGuide({ x: 195, y: 350 }, PREVIEW_SIZE)).toBe(true);
   });
 
   it('ignores the barcode of a card that lies above the guide frame', () => {
-    expect(isBarcodeInGuide(getCorners(120), PREVIEW_SIZE)).toBe(false);
+    expect(isBarcodeInGuide({ x: 195, y: 120 }, PREVIEW_SIZE)).toBe(false);
   });
 
   it('counts a barcode that the platform did not locate', () => {
-    expect(isBarcodeInGuide([], PREVIEW_SIZE)).toBe(true);
+    expect(isBarcodeInGuide(null, PREVIEW_SIZE)).toBe(true);
   });
 });

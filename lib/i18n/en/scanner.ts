@@ -1,1 +1,67 @@
-export const scanner = {} as const;
+export const scanner = {
+  modeTabs: 'What to scan',
+  mode: { card: 'One card', row: 'Whole row', barcode: 'Barcode' },
+  title: { card: 'Scan a card', row: 'Scan a row', barcode: 'Scan a barcode' },
+  hint: {
+    card: 'Put the black square inside the frame',
+    barcode: 'Put the stripes inside the frame',
+    row: 'Point at all of your cards',
+    rowFound_one: '{{count}} card. Hold still…',
+    rowFound_other: '{{count}} cards. Hold still…',
+  },
+  rowTip: 'Lay your cards face up in a row, a few rows or a column.',
+  continuous: 'Continuous',
+  torchOn: 'Turn the light on',
+  torchOff: 'Turn the light off',
+  added: '{{label}} added as block {{position, number}}',
+  addedPosition: 'Block {{position, number}}',
+  undone: '{{label}} removed',
+  undoScan: 'Undo last scan',
+  scannedCount_one: '{{count}} card scanned',
+  scannedCount_other: '{{count}} cards scanned',
+  review: {
+    title_one: '{{count}} card found',
+    title_other: '{{count}} cards found',
+    add: 'Add to program',
+    replace: 'Replace program',
+    replaceNote: 'Replace keeps the numbers you already chose.',
+    scanAgain: 'Scan again',
+    'unknown-marker': {
+      first: 'Card not recognised before block 1. It is left out.',
+      after: 'Card not recognised after block {{position, number}}. It is left out.',
+    },
+    gap: {
+      first: 'There is a gap before block 1. Is a card missing or covered?',
+      after: 'There is a gap after block {{position, number}}. Is a card missing or covered?',
+    },
+    tooLong: 'These cards do not fit, so none were added. A program can hold 200 blocks.',
+    added_one: '{{count}} block added',
+    added_other: '{{count}} blocks added',
+    replaced: 'Your program now matches your cards',
+  },
+  problem: {
+    undetermined: {
+      title: 'Let Trundle see your cards',
+      message: 'The camera only reads cards. No picture is saved or sent anywhere.',
+    },
+    denied: {
+      title: 'The camera is switched off',
+      message: 'Trundle needs the camera to read cards. Ask a grown-up to allow it in Settings.',
+    },
+    missing: {
+      title: 'No camera found',
+      message: 'You can still build your program with NFC or the library.',
+    },
+    failed: {
+      title: 'The camera stopped working',
+      message: 'Try again, or add your card another way.',
+    },
+  },
+  codeLocked: 'Scanning is locked',
+  allowCamera: 'Turn on the camera',
+  useBarcode: 'Scan the barcode',
+  useMarker: 'Scan the black square',
+  useNfc: 'NFC',
+  useLibrary: 'Library',
+  openCode: 'Open the code',
+} as const;
