@@ -13,7 +13,7 @@ interface BlockGutterProps {
 /** The block's number, on red if it is at fault, or the car if it is running. */
 export function BlockGutter({ position, mark }: BlockGutterProps): ReactElement {
   return (
-    <View className="items-center justify-center" style={{ width: GUTTER_WIDTH }}>
+    <View aria-hidden className="items-center justify-center" style={{ width: GUTTER_WIDTH }}>
       {mark === 'active' && (
         <View style={{ transform: [{ rotate: '90deg' }] }}>
           <CarTopView size={36} />

@@ -2,7 +2,13 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState, type ReactElement } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { THEME_COLORS } from '@/lib/theme/theme-colors';
+import { CameraPanel } from '../camera/camera-panel';
 import type { StandIns } from '../create-stand-ins';
+import { NfcPanel } from '../nfc/nfc-panel';
+import { PrinterPanel } from '../printer/printer-panel';
+import { RobotPanel } from '../robot/robot-panel';
+import { SpeechPanel } from '../speech/speech-panel';
+import { StoragePanel } from '../storage/storage-panel';
 import { PanelButton, PanelChoice, PanelSection } from './panel-controls';
 
 const colors = THEME_COLORS.dark;
@@ -53,6 +59,12 @@ export function ControlPanel({ standIns }: { standIns: StandIns }): ReactElement
   return (
     <View style={styles.drawer}>
       <ScrollView contentContainerStyle={styles.content}>
+        <RobotPanel robotLink={standIns.robotLink} />
+        <CameraPanel camera={standIns.camera} />
+        <NfcPanel nfc={standIns.nfc} />
+        <SpeechPanel speech={standIns.speech} />
+        <PrinterPanel printer={standIns.printer} />
+        <StoragePanel storage={standIns.storage} />
         <PanelSection title="App">
           <PanelChoice
             label="Activity"

@@ -1,0 +1,49 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import Copy from 'lucide-react-native/icons/copy';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import type { Block } from '@/lib/program/program';
+import type { BlockActions } from './use-block-actions';
+
+interface BlockCommand {
+  name: 'moveUp' | 'moveDown' | 'duplicate' | 'remove';
+  icon: LucideIcon;
+  isAvailable: boolean;
+  execute: () => void;
+}
+
+/** The alternatives to gestures: the buttons of the block sheet, and the row's accessibility actions. */
+export function getBlockCommands(
+  actions: BlockActions,
+  { id: blockId, position }: Block,
+  isLastGroup: boolean,
+): BlockCommand[] {
+  const index = position - 1;
+  return [
+    {
+      name: 'moveUp',
+      icon: ArrowUp,
+      isAvailable: index > 0,
+      execute: () => actions.moveBlock(index, index - 1),
+    },
+    {
+      name: 'moveDown',
+      icon: ArrowDown,
+      isAvailable: !isLastGroup,
+      execute: () => actions.moveBlock(index, index + 1),
+    },
+    {
+      name: 'duplicate',
+      icon: Copy,
+      isAvailable: true,
+      execute: () => actions.duplicateBlock(index),
+    },
+    {
+      name: 'remove',
+      icon: Trash2,
+      isAvailable: true,
+      execute: () => actions.removeBlock(blockId),
+    },
+  ];
+}

@@ -1,0 +1,105 @@
+import { router } from 'expo-router';
+import Lock from 'lucide-react-native/icons/lock';
+import Route from 'lucide-react-native/icons/route';
+import { useMemo, useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { BlockCanvas } from '@/components/blocks/block-canvas';
+import { RenameSheet } from '@/components/home/rename-sheet';
+import { Banner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
+import { Screen } from '@/components/ui/screen';
+import { useIsWideLayout } from '@/components/ui/use-is-wide-layout';
+import { canRunProgram } from '@/lib/program/can-run-program';
+import type { Program } from '@/lib/program/program';
+import { validateProgram } from '@/lib/program/validate-program';
+import { BlockEditor, type BlockEditorHandle } from './block-editor';
+import { BlockSheet } from './block-sheet';
+import { BuilderBar } from './builder-bar';
+import { BuilderTitle } from './builder-title';
+import { HistoryButtons } from './history-buttons';
+import { SidePane } from './side-pane';
+import { useBlockActions } from './use-block-actions';
+import { ValidationBanner } from './validation-banner';
+
+export function BuilderScreen({ program }: { program: Program }): ReactElement {
+  const { t } = useTranslation();
+  const { blocks } = program;
+  const isWide = useIsWideLayout();
+  const actions = useBlockActions(program);
+  const editorRef = useRef<BlockEditorHandle>(null);
+  const [selectedBlockId, setSelectedBlockId] = useState<string | null>(null);
+  const [isRenaming, setIsRenaming] = useState(false);
+  const [activePosition, setActivePosition] = useState<number | null>(null);
+
+  const isLocked = program.source === 'code';
+  const errors = useMemo(() => (isLocked ? [] : validateProgram(blocks)), [isLocked, blocks]);
+  const canRun = useMemo(() => canRunProgram(program), [program]);
+
+  return (
+    <Screen
+      isFullWidth
+      title={<BuilderTitle name={program.name} onPress={() => setIsRenaming(true)} />}
+      actions={<HistoryButtons programId={program.id} actions={actions} />}
+      footer={<BuilderBar program={program} canRun={canRun} actions={actions} />}
+      footerVariant="bar"
+    >
+      <View className="flex-1 flex-row">
+        <View className="flex-1">
+          {isLocked && (
+            <Banner
+              icon={Lock}
+              message={t('code.editedBanner')}
+              action={{
+                label: t('builder.openCode'),
+                onPress: () => router.navigate(`/program/${program.id}/code`),
+              }}
+              className="mx-4 mb-2"
+            />
+          )}
+          {errors.length > 0 && (
+            <ValidationBanner
+              blocks={blocks}
+              errors={errors}
+              onRepair={actions.applyEdit}
+              onShowBlock={(index) => editorRef.current?.scrollRowIntoView(index)}
+            />
+          )}
+          <BlockCanvas>
+            {(size) => (
+              <BlockEditor
+                ref={editorRef}
+                blocks={blocks}
+                errors={errors}
+                activePosition={activePosition}
+                isLocked={isLocked}
+                size={size}
+                actions={actions}
+                onSelect={setSelectedBlockId}
+              />
+            )}
+          </BlockCanvas>
+          {canRun && !isWide && (
+            <Button
+              variant="secondary"
+              size="regular"
+              icon={Route}
+              label={t('builder.testDrive')}
+              isCompact
+              onPress={() => router.navigate(`/program/${program.id}/test-drive`)}
+              className="absolute bottom-3 right-3"
+            />
+          )}
+        </View>
+        {isWide && <SidePane program={program} onActivePositionChange={setActivePosition} />}
+      </View>
+      <BlockSheet
+        blocks={blocks}
+        block={blocks.find((block) => block.id === selectedBlockId)}
+        actions={actions}
+        onClose={() => setSelectedBlockId(null)}
+      />
+      <RenameSheet program={isRenaming ? program : null} onClose={() => setIsRenaming(false)} />
+    </Screen>
+  );
+}
