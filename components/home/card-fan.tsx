@@ -8,7 +8,7 @@ import { getCard } from '@/lib/cards/deck';
 /** In drawing order, so that the middle card lies on top. Angles are in degrees. */
 const FANNED_CARDS = [
   { cardId: 'dash', angle: -40 },
-  { cardId: 'turn_right', angle: 40 },
+  { cardId: 'spin', angle: 40 },
   { cardId: 'start', angle: -20 },
   { cardId: 'beep', angle: 20 },
   { cardId: 'forward', angle: 0 },

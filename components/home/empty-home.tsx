@@ -10,7 +10,7 @@ export function EmptyHome(): ReactElement {
   const fanHeight = Math.min(280, window.width * 0.58, (window.height - 320) * 0.55);
 
   return (
-    <ScrollView contentContainerClassName="grow items-center justify-center gap-5 px-4 py-3">
+    <ScrollView contentContainerClassName="grow items-center justify-center gap-6 px-4 py-3">
       <CardFan height={fanHeight} />
       <View className="max-w-sm gap-2">
         <Text variant="title" className="text-center">

@@ -8,6 +8,7 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
+import { RobotStatusChip } from '@/components/robot/robot-status-chip';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { Mascot } from '@/components/ui/mascot';
@@ -88,7 +89,9 @@ export function HomeScreen(): ReactElement {
       footer={status === 'ready' && <HomeFooter hasPrograms={hasPrograms} />}
       isFullWidth
     >
-      <View className="items-start px-4 pb-2 pt-1"></View>
+      <View className="items-start px-4 pb-2 pt-1">
+        <RobotStatusChip />
+      </View>
       {status === 'loading' && <LoadingView />}
       {status === 'error' && (
         <StatusView

@@ -28,7 +28,7 @@ export function ProgramList({ items }: { items: readonly ProgramListItem[] }): R
   // A program that is created, copied, renamed or edited moves to the top.
   const firstProgramId = items[0]?.id;
   useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, skipFirstItemOffset: true });
+    listRef.current?.scrollToOffset({ offset: 0 });
   }, [firstProgramId]);
 
   async function showOptions(programId: string): Promise<void> {

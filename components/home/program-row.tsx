@@ -30,7 +30,7 @@ export function ProgramRow({ item, now, onOpen, onShowOptions }: ProgramRowProps
       >
         <ProgramThumbnail item={item} />
         <View className="flex-1">
-          <Text variant="label" numberOfLines={2} className="font-extrabold text-xl leading-6">
+          <Text variant="label" className="font-extrabold text-xl leading-6">
             {item.name}
           </Text>
           <Text className={item.isUnreadable ? 'text-destructive-text' : 'text-muted-foreground'}>

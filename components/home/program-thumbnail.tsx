@@ -22,7 +22,7 @@ function MiniBlockStack({ thumbnail }: Pick<ProgramSummary, 'thumbnail'>): React
         // Only Control cards open a body, so the indentation is always their colour.
         <View key={index} className="h-2 flex-row">
           {depth > 0 && (
-            <View className="-my-1 mr-px bg-control" style={{ width: depth * INDENT_WIDTH }} />
+            <View className="-mt-1 mr-px bg-control" style={{ width: depth * INDENT_WIDTH }} />
           )}
           <View
             className={mergeClassNames(

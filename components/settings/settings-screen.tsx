@@ -1,8 +1,6 @@
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Info from 'lucide-react-native/icons/info';
-import Trash from 'lucide-react-native/icons/trash';
-import Users from 'lucide-react-native/icons/users';
 import Vibrate from 'lucide-react-native/icons/vibrate';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import type { ReactElement } from 'react';
@@ -15,7 +13,7 @@ import { Screen } from '@/components/ui/screen';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { useStores } from '@/lib/app-context';
 import { useFeedback } from '@/lib/feedback/use-feedback';
-import { DeletionRow } from './deletion-row';
+import { DeletionSection } from './deletion-section';
 import { RobotSection } from './robot-section';
 import { SettingsSection } from './settings-section';
 
@@ -45,28 +43,6 @@ function FeedbackSection(): ReactElement {
           playFeedback({ haptic: 'impact' });
         }}
       />
-    </SettingsSection>
-  );
-}
-
-function DeletionSection(): ReactElement {
-  const { t } = useTranslation();
-  const { programs, robot, deleteAllData } = useStores();
-
-  async function deleteEverything(): Promise<void> {
-    // Stops a running robot while the link is still up.
-    await robot.getState().forgetRobot();
-    await deleteAllData();
-  }
-
-  return (
-    <SettingsSection title={t('settings.grownUps')}>
-      <DeletionRow
-        scope="programs"
-        icon={Users}
-        deleteData={programs.getState().deleteAllPrograms}
-      />
-      <DeletionRow scope="everything" icon={Trash} deleteData={deleteEverything} />
     </SettingsSection>
   );
 }

@@ -13,12 +13,12 @@ export const settings = {
     notFound: 'Could not reach {{name}}. Is it switched on?',
     notFoundAction: 'Search',
     forget: 'Forget',
-    forgetDescription: 'Disconnect and free it for someone else',
+    forgetDescription: 'Free it for someone else',
     forgotten: '{{name}} is forgotten',
   },
   feedback: { title: 'Sound and vibration', sound: 'Sound', vibration: 'Vibration' },
   grownUps: 'For grown-ups',
-  /** `programs` and `everything` are keyed by the `scope` of a `DeletionRow`. */
+  /** `programs` and `everything` are keyed by `DeletionScope`. */
   deletion: {
     programs: {
       label: 'Clear programs for the next group',
