@@ -1,0 +1,14 @@
+import type { ViewStyle } from 'react-native';
+
+/** Centres a square view on its parent's top left corner, so a translation sets its centre. */
+export function getCenteredStyle(size: number): ViewStyle {
+  return {
+    position: 'absolute',
+    left: -size / 2,
+    top: -size / 2,
+    width: size,
+    height: size,
+    alignItems: 'center',
+    justifyContent: 'center',
+  };
+}
