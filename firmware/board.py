@@ -1,6 +1,7 @@
 """The hardware. To port the firmware to another car, replace this file and keep `Board`'s API."""
 
 import machine
+import sys
 import time
 from neopixel import NeoPixel
 
@@ -23,6 +24,10 @@ SONAR_TRIGGER_US = 10
 SONAR_TIMEOUT_US = 15_000
 SOUND_CM_PER_US = 0.0343
 
+IS_RP2350 = "RP2350" in sys.implementation._machine
+RP2350_GPIO0_PAD_ADDRESS = 0x40038004
+PAD_INPUT_ENABLE_BIT = 0x40
+
 
 def get_pwm_frequency_hz(duty_percent: float) -> int:
     """A low duty cycle gets longer pulses, which give the motor more torque."""
@@ -31,6 +36,20 @@ def get_pwm_frequency_hz(duty_percent: float) -> int:
     if duty_percent < 20:
         return 50
     return MOTOR_PWM_HZ
+
+
+def read_pulled_down_pin(pin: machine.Pin, pin_number: int) -> int:
+    """Leaves the input buffer of an RP2350 disabled between reads.
+
+    Its leakage would otherwise hold the pin high after the first press (erratum RP2350-E9).
+    """
+    if not IS_RP2350:
+        return pin.value()
+    pad_address = RP2350_GPIO0_PAD_ADDRESS + 4 * pin_number
+    machine.mem32[pad_address] |= PAD_INPUT_ENABLE_BIT
+    level = pin.value()
+    machine.mem32[pad_address] &= ~PAD_INPUT_ENABLE_BIT
+    return level
 
 
 class Motor:
@@ -88,6 +107,8 @@ class Board:
         self._lights = NeoPixel(machine.Pin(config.LIGHTS_PIN), config.LIGHT_COUNT)
         self._lights.write()
         self._button = machine.Pin(config.BUTTON_PIN, machine.Pin.IN, machine.Pin.PULL_DOWN)
+        # The first read releases a pin that a press has already latched.
+        self.is_button_pressed()
         self._sonar_trigger = machine.Pin(config.SONAR_TRIGGER_PIN, machine.Pin.OUT, value=0)
         self._sonar_echo = machine.Pin(config.SONAR_ECHO_PIN, machine.Pin.IN)
         self._sonar_ticks_ms = time.ticks_add(time.ticks_ms(), -SONAR_INTERVAL_MS)
@@ -127,7 +148,7 @@ class Board:
         return self._distance_cm
 
     def is_button_pressed(self) -> bool:
-        return self._button.value() == 1
+        return read_pulled_down_pin(self._button, config.BUTTON_PIN) == 1
 
     def get_ticks_us(self) -> int:
         """Returns a wrapping counter. Compare two values with `time.ticks_diff`."""

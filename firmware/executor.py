@@ -25,17 +25,19 @@ def execute_run(board: Board, run: Run) -> None:
     reporter = Reporter(board, run, drivetrain)
     hooks = Hooks(run, reporter)
     namespace = {"__name__": "__main__", "print": reporter.print_values, HOOKS_NAME: hooks}
-    error = None
+    error: BaseException | None = None
     try:
         _bind_car_module(drivetrain, Signals(Outputs(board, run), drivetrain), reporter)
         _execute_source(run, namespace)
     except SystemExit:
         pass
+    except MemoryError as exception:
+        # Nothing below can allocate until the program's objects are released.
+        namespace.clear()
+        error = exception
     except BaseException as exception:
         error = exception
 
-    # Free the program's objects first: after a MemoryError nothing else can allocate.
-    namespace.clear()
     stop_motors_and_buzzer(board)
     if run.is_stopped():
         return

@@ -13,6 +13,8 @@ HASH = ord("#")
 SPACE = ord(" ")
 TAB = ord("\t")
 MASK = ord("?")
+UNDERSCORE = ord("_")
+MAX_ASCII = 127
 QUOTES = tuple(b"\"'")
 OPENING_BRACKETS = tuple(b"([{")
 CLOSING_BRACKETS = tuple(b")]}")
@@ -29,7 +31,7 @@ class Statement:
 
     `outline` has the length of its source text without the indentation and the trailing comment.
     Strings, brackets and their contents are masked with "?", so a search finds only top-level
-    tokens.
+    tokens. Non-ASCII bytes, which MicroPython reads as part of a name, become "_".
     """
 
     def __init__(self, offset: int, first_line: int, indent: int) -> None:
@@ -85,6 +87,8 @@ def _scan_statement(source: bytes, statement: Statement) -> int:
         elif byte == BACKSLASH:
             end_offset = offset + 2
             byte = SPACE
+        elif byte > MAX_ASCII:
+            byte = UNDERSCORE
         elif byte in OPENING_BRACKETS:
             bracket_depth += 1
             if bracket_depth > MAX_NESTING_DEPTH:

@@ -74,16 +74,19 @@ describe('Speed Control', () => {
   it.each([
     { speed: 10, moveDurationMs: 13_750 },
     { speed: 100, moveDurationMs: 1375 },
-  ])('at $speed % changes how long moves take, not their length', ({ speed, moveDurationMs }) => {
-    const { pose, durationMs } = runCards([
-      ['speed_control', { speed }],
-      ['forward', { distance: 30 }],
-      'turn_right',
-    ]);
+  ])(
+    'at speed $speed changes how long moves take, not their length',
+    ({ speed, moveDurationMs }) => {
+      const { pose, durationMs } = runCards([
+        ['speed_control', { speed }],
+        ['forward', { distance: 30 }],
+        'turn_right',
+      ]);
 
-    expect(roundPose(pose)).toEqual({ x: 0, y: 30, heading: 90 });
-    expect(durationMs).toBe(100 + moveDurationMs);
-  });
+      expect(roundPose(pose)).toEqual({ x: 0, y: 30, heading: 90 });
+      expect(durationMs).toBe(100 + moveDurationMs);
+    },
+  );
 
   it('changes the speed of Go at once', () => {
     const { events } = runCards(['go', ['speed_control', { speed: 80 }]]);

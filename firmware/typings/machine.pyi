@@ -1,6 +1,8 @@
 from collections.abc import Callable
 from typing import NoReturn, overload
 
+mem32: dict[int, int]
+
 class Pin:
     IN: int
     OUT: int

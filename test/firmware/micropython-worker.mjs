@@ -6,7 +6,8 @@ import { receiveMessageOnPort, workerData } from 'node:worker_threads';
 const { port, flags, requestFlag, replyFlag, sourceDirectories } = workerData;
 
 function receiveRequest() {
-  Atomics.wait(flags, requestFlag, 0);
+  // The notify of the previous request can arrive late, so the flag decides.
+  while (Atomics.load(flags, requestFlag) === 0) Atomics.wait(flags, requestFlag, 0);
   Atomics.store(flags, requestFlag, 0);
   return receiveMessageOnPort(port).message;
 }

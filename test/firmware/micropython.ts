@@ -45,9 +45,12 @@ export function exchangeMessage(request: object) {
   port.postMessage(JSON.stringify(request));
   Atomics.store(flags, REQUEST_FLAG, 1);
   Atomics.notify(flags, REQUEST_FLAG);
-  if (Atomics.wait(flags, REPLY_FLAG, 0, REPLY_TIMEOUT_MS) === 'timed-out') {
-    terminateInterpreter();
-    throw new Error(`MicroPython sent no reply within ${REPLY_TIMEOUT_MS} ms.`);
+  // The notify of the previous reply can arrive late, so the flag decides.
+  while (Atomics.load(flags, REPLY_FLAG) === 0) {
+    if (Atomics.wait(flags, REPLY_FLAG, 0, REPLY_TIMEOUT_MS) === 'timed-out') {
+      terminateInterpreter();
+      throw new Error(`MicroPython sent no reply within ${REPLY_TIMEOUT_MS} ms.`);
+    }
   }
   Atomics.store(flags, REPLY_FLAG, 0);
   const { json, error } = receiveMessageOnPort(port)!.message;

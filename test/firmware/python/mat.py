@@ -37,7 +37,8 @@ class Mat:
             distance = max(0, x_entry, y_entry)
             if distance <= min(x_exit, y_exit):
                 distances.append(distance)
-        return min(distances) if distances else None
+        # Rounding keeps float noise from deciding a reading of exactly the threshold.
+        return round(min(distances), 3) if distances else None
 
 
 def intersect_slab(origin, direction, minimum, maximum):

@@ -13,6 +13,8 @@ class State:
 
 
 state = State()
+# The RP2350's pad register of GPIO 0, with its input buffer and pull-down enabled.
+mem32 = {0x40038004: 0x56}
 
 
 class Pin:
@@ -30,6 +32,7 @@ class Pin:
     def value(self, level=None):
         if level is not None:
             self.levels.append(level)
+        self.pad_at_last_read = mem32[0x40038004]
         return self.levels[-1]
 
 
