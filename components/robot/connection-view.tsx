@@ -62,7 +62,7 @@ export function ConnectionView({ connection, onRetry, onRun }: ConnectionViewPro
     <RobotStatusScreen
       {...PICTURES[phase]}
       title={t(`robot.${phase}.title`, { name: robot.name })}
-      message={t(`robot.${phase}.message`)}
+      message={t(`robot.${phase}.message`, { name: robot.name })}
       footer={
         <>
           {mainButtons[phase]}

@@ -52,6 +52,13 @@ export function RobotListView({ programName, onPick }: RobotListViewProps): Reac
             {isEmpty ? t('robot.searchingHint') : pickHint}
           </Text>
         </View>
+        {isEmpty && (
+          <View className="min-h-[84px] items-center justify-center rounded-3xl border-2 border-dashed border-canvas-dot p-3">
+            <Text className="text-center font-bold text-muted-foreground">
+              {t('robot.emptyList')}
+            </Text>
+          </View>
+        )}
         {nearbyRobots.map((nearbyRobot) => (
           <RobotRow
             key={nearbyRobot.deviceId}

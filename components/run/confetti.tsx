@@ -20,14 +20,14 @@ const COLOR_TOKENS = [
 ] as const;
 const PIECES_PER_COLOR = 7;
 
-// Multiples of two irrational numbers spread the pieces evenly with no visible pattern.
+// Multiples of irrational numbers scatter the pieces, the same way on every render.
 const PIECES = COLOR_TOKENS.flatMap((colorToken, colorIndex) =>
   Array.from({ length: PIECES_PER_COLOR }, (_, pieceIndex) => {
     const index = colorIndex * PIECES_PER_COLOR + pieceIndex;
     return {
       colorToken,
       direction: ((index * Math.SQRT2) % 1) * 2 - 1,
-      strength: 0.35 + ((index * Math.E) % 1) * 0.45,
+      strength: 0.35 + ((index ** 2 * Math.E) % 1) * 0.45,
     };
   }),
 );

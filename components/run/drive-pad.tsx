@@ -10,7 +10,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Icon } from '@/components/ui/icon';
 import { clampToUnitCircle, NO_DEFLECTION, type Deflection } from '@/lib/robot/drive-speeds';
 
-const KNOB_SCALE = 0.36;
+const KNOB_SCALE = 0.32;
 const KNOB_INSET = 8;
 
 const VERTICAL_ARROWS = [

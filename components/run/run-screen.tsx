@@ -1,4 +1,4 @@
-import { Stack, useFocusEffect } from 'expo-router';
+import { useFocusEffect } from 'expo-router';
 import { useCallback, useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
@@ -56,8 +56,6 @@ export function RunScreen({ program }: { program: Program }): ReactElement {
       isFullWidth={isWideLayout}
       footer={<RunFooter program={program} run={run} outcome={describeRunOutcome(run, marks)} />}
     >
-      {/* On iOS a push of the joystick to the right would also be a swipe back. */}
-      <Stack.Screen options={{ gestureEnabled: run.remoteMode === null }} />
       {run.remoteMode ? <RemoteView mode={run.remoteMode} /> : programView}
       {run.outputLines.length > 0 && <OutputPanel lines={run.outputLines} />}
       {run.phase === 'done' && <Confetti />}

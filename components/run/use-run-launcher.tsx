@@ -43,19 +43,21 @@ export function useRunLauncher(program: Program): RunLauncher {
     >
       <View className="gap-3">
         <Text className="mb-1 text-lg leading-6 text-muted-foreground">
-          {t('run.noRobot.message')}
+          {t(`run.noRobot.message.${program.source}`)}
         </Text>
         <Button
           label={t('run.connect')}
           icon={Bluetooth}
           onPress={() => leaveSheet(`/connect?runProgramId=${program.id}`)}
         />
-        <Button
-          label={t('run.testDrive')}
-          icon={Route}
-          variant="secondary"
-          onPress={() => leaveSheet(`/program/${program.id}/test-drive`)}
-        />
+        {program.source === 'blocks' && (
+          <Button
+            label={t('run.testDrive')}
+            icon={Route}
+            variant="secondary"
+            onPress={() => leaveSheet(`/program/${program.id}/test-drive`)}
+          />
+        )}
       </View>
     </Sheet>
   );

@@ -1,4 +1,4 @@
-import { FAKE_CARS, type FakeRobotControls } from '@/dev/robot/fake-robot-controls';
+import type { FakeRobotControls } from '@/dev/robot/fake-robot-controls';
 import { createFakeRobotLink } from '@/dev/robot/fake-robot-link';
 import { createFakeStorage } from '@/dev/storage/fake-storage';
 import { createMemoryStorage } from '@/dev/storage/memory-storage';
@@ -9,15 +9,9 @@ import type { RunEvent } from '@/lib/robot/run-event';
 import { createDataStores } from '@/lib/storage/data-stores';
 import { createToastStore } from '@/lib/toasts/toast-store';
 import { buildStoredValues, type StoredData } from '@/test/storage/seed-storage';
+import { CONNECT_DURATION_MS, FIRST_CAR } from './fake-cars';
 
 // These helpers need Jest's fake timers.
-
-export const FIRST_CAR = { deviceId: FAKE_CARS[0].deviceId, name: FAKE_CARS[0].name };
-export const SECOND_CAR = { deviceId: FAKE_CARS[1].deviceId, name: FAKE_CARS[1].name };
-export const REMEMBERED_CAR = { ...FIRST_CAR, lastConnectedAt: '2027-01-04T09:00:00.000Z' };
-
-/** Long enough to connect, shake hands and identify at the default latency. */
-export const CONNECT_DURATION_MS = 300;
 
 export const advanceTime = (durationMs: number) => jest.advanceTimersByTimeAsync(durationMs);
 

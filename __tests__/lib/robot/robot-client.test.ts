@@ -1,6 +1,7 @@
 import { createFakeRobotLink } from '@/dev/robot/fake-robot-link';
-import { advanceTime, createConnectedClient, FIRST_CAR } from '@/test/robot/robot-fixtures';
 import { connectRobotClient } from '@/lib/robot/robot-client';
+import { FIRST_CAR } from '@/test/robot/fake-cars';
+import { advanceTime, createConnectedClient } from '@/test/robot/robot-fixtures';
 
 jest.useFakeTimers();
 afterEach(() => jest.clearAllTimers());

@@ -1,11 +1,5 @@
-import {
-  advanceTime,
-  CONNECT_DURATION_MS,
-  FIRST_CAR,
-  launchRobotStores,
-  REMEMBERED_CAR,
-  SECOND_CAR,
-} from '@/test/robot/robot-fixtures';
+import { CONNECT_DURATION_MS, FIRST_CAR, REMEMBERED_CAR, SECOND_CAR } from '@/test/robot/fake-cars';
+import { advanceTime, launchRobotStores } from '@/test/robot/robot-fixtures';
 
 jest.useFakeTimers();
 afterEach(() => jest.clearAllTimers());

@@ -1,4 +1,5 @@
-import { advanceTime, launchRobotStores, REMEMBERED_CAR } from '@/test/robot/robot-fixtures';
+import { REMEMBERED_CAR } from '@/test/robot/fake-cars';
+import { advanceTime, launchRobotStores } from '@/test/robot/robot-fixtures';
 
 jest.useFakeTimers();
 afterEach(() => jest.clearAllTimers());

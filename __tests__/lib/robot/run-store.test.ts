@@ -1,5 +1,6 @@
 import { buildProgram } from '@/test/block-builders';
-import { advanceTime, launchRobotStores, REMEMBERED_CAR } from '@/test/robot/robot-fixtures';
+import { REMEMBERED_CAR } from '@/test/robot/fake-cars';
+import { advanceTime, launchRobotStores } from '@/test/robot/robot-fixtures';
 
 jest.useFakeTimers();
 afterEach(() => jest.clearAllTimers());

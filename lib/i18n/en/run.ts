@@ -8,7 +8,11 @@ export const run = {
   fixIt: 'Fix it',
   noRobot: {
     title: 'No robot is connected',
-    message: 'Connect your robot, or try the program on the screen first.',
+    /** Keyed by the program's source; edited code has no test drive. */
+    message: {
+      blocks: 'Connect your robot, or try the program on the screen first.',
+      code: 'Edited code only runs on a real robot.',
+    },
   },
   sending: 'Sending…',
   sendingProgress: 'Sending your program to the robot',
@@ -23,7 +27,7 @@ export const run = {
     stopped: 'Stopped',
     stoppedMessage: 'Your robot is standing still.',
     error: 'Error',
-    errorOnLine: 'Error on line {{line}}',
+    errorOnLine: 'Error on line {{line, number}}',
     blockMessage: 'Block {{position, number}} has a problem.',
     'link-lost': 'Robot disconnected – it has been told to stop on link loss',
     'upload-failed': 'The program did not reach your robot. Move closer and connect again.',
