@@ -1,29 +1,79 @@
-import { isWhiteCell, matchCode } from './dictionary';
+import { matchCode } from './dictionary';
+import { getQuadArea } from './geometry';
 import type { MeasuredFrame } from './measure-noise';
-import { sampleGrid } from './sample-grid';
+import {
+  getEvenLightLevels,
+  getLocalLightLevels,
+  measureQuietZone,
+  sampleCells,
+} from './read-cells';
 import type { DetectedMarker, Quad } from './types';
+import { verifyCode, type CodeLimits } from './verify-code';
 
-const CELL_CENTERS = [0.5, 1.5, 2.5, 3.5, 4.5, 5.5];
+/** Blur dims an isolated white cell, and glare lightens black ones. */
+const WHITE_THRESHOLDS = [0.5, 0.3, 0.72];
+/** A finger may cover this many of the 24 samples. */
+const MAX_QUIET_ZONE_FAULTS = 5;
+const MIN_EVEN_LIGHT_RATIO = 0.75;
 
-export function decodeMarker(frame: MeasuredFrame, quad: Quad): DetectedMarker | null {
+const CODE_LIMITS: CodeLimits = {
+  minMeanContrast: 0.09,
+  weakEdgeRatio: 0.1,
+  maxWeakEdgeCount: 1,
+  maxStrayLineRatio: 0.75,
+  maxStrayCellRatio: 1.6,
+};
+
+/** This marker is one white square on black, which keys, letters and icons imitate. */
+const PLAIN_MARKER_ID = 17;
+const PLAIN_MARKER_MIN_AREA = 20 * 20;
+const PLAIN_MARKER_LIMITS: CodeLimits = {
+  minMeanContrast: 0.1,
+  weakEdgeRatio: 0.33,
+  maxWeakEdgeCount: 0,
+  maxStrayLineRatio: 0.45,
+  maxStrayCellRatio: 0.6,
+};
+
+function readCode(levels: number[], whiteThreshold: number): number {
   'worklet';
-  const samples = sampleGrid(frame, quad, CELL_CENTERS);
-  const threshold = (Math.min(...samples) + Math.max(...samples)) / 2;
   let code = 0;
-  for (let row = 1; row < 5; row++) {
-    for (let column = 1; column < 5; column++) {
-      code = (code << 1) | Number(samples[row * 6 + column]! > threshold);
-    }
-  }
+  for (let bit = 0; bit < levels.length; bit++)
+    code = 2 * code + (levels[bit]! > whiteThreshold ? 1 : 0);
+  return code;
+}
+
+function identifyMarker(frame: MeasuredFrame, quad: Quad, code: number): DetectedMarker | null {
+  'worklet';
   const match = matchCode(code);
   if (match === null) return null;
-  for (let index = 0; index < 36; index++) {
-    if (samples[index]! > threshold !== isWhiteCell(code, Math.floor(index / 6), index % 6))
-      return null;
+  const { id, quarterTurnCount } = match;
+  const isPlain = id === PLAIN_MARKER_ID;
+  if (isPlain && getQuadArea(quad) < PLAIN_MARKER_MIN_AREA) return null;
+  if (!verifyCode(frame, quad, code, isPlain ? PLAIN_MARKER_LIMITS : CODE_LIMITS)) return null;
+  const getCorner = (index: number): Quad[number] => quad[(quarterTurnCount + index) % 4]!;
+  return { id, corners: [getCorner(0), getCorner(1), getCorner(2), getCorner(3)] };
+}
+
+function decodeLevels(frame: MeasuredFrame, quad: Quad, levels: number[]): DetectedMarker | null {
+  'worklet';
+  const triedCodes: number[] = [];
+  for (const whiteThreshold of WHITE_THRESHOLDS) {
+    const code = readCode(levels, whiteThreshold);
+    const marker = triedCodes.includes(code) ? null : identifyMarker(frame, quad, code);
+    if (marker !== null) return marker;
+    triedCodes.push(code);
   }
-  const turns = match.quarterTurnCount;
-  return {
-    id: match.id,
-    corners: [quad[turns]!, quad[(turns + 1) % 4]!, quad[(turns + 2) % 4]!, quad[(turns + 3) % 4]!],
-  };
+  return null;
+}
+
+/** Returns the marker whose outer corners are `quad`, or null if the pixels show none. */
+export function decodeMarker(frame: MeasuredFrame, quad: Quad): DetectedMarker | null {
+  'worklet';
+  const samples = sampleCells(frame, quad);
+  const { faultCount, evenness } = measureQuietZone(samples);
+  if (faultCount > MAX_QUIET_ZONE_FAULTS) return null;
+  const marker = decodeLevels(frame, quad, getEvenLightLevels(samples));
+  if (marker !== null || evenness > MIN_EVEN_LIGHT_RATIO) return marker;
+  return decodeLevels(frame, quad, getLocalLightLevels(samples));
 }

@@ -1,16 +1,32 @@
-import { completeCorners } from './complete-corners';
 import { decodeMarker } from './decode-marker';
+import { findCandidates } from './find-candidates';
 import { findEdges } from './find-edges';
-import { fitQuad } from './fit-quad';
 import { containsPoint, getQuadCenter } from './geometry';
-import { measureNoise } from './measure-noise';
-import { refineQuad } from './refine-quad';
-import { getScratchBuffers } from './scratch-buffers';
-import { FRAME_MARGIN, isEdgeVisited, resetVisitedMap, traceContour } from './trace-contour';
-import type { DetectedMarker, LuminanceFrame, Quad } from './types';
+import { hasCodePattern } from './has-code-pattern';
+import { measureNoise, type MeasuredFrame } from './measure-noise';
+import { refineQuad, type Candidate } from './refine-quad';
+import { getScratchBuffers, type ScratchBuffers } from './scratch-buffers';
+import { FRAME_MARGIN, traceContour } from './trace-contour';
+import type { DetectedMarker, Edge, LuminanceFrame, Point } from './types';
+import { isEdgeVisited, resetVisitedMap } from './visited-map';
 
+/** Must be a multiple of `CONTOUR_STEP`. */
 const ROW_STEP = 12;
 const MIN_FRAME_SIDE = 24;
+
+/** Work is counted in contour steps, so the same frame always gives the same result. */
+const WORK_PER_PIXEL = 10;
+const WORK_PER_EDGE = 8;
+const WORK_PER_CONTOUR = 20;
+const WORK_PER_CANDIDATE = 60;
+const WORK_PER_DECODING = 300;
+
+interface Search {
+  frame: MeasuredFrame;
+  buffers: ScratchBuffers;
+  markers: DetectedMarker[];
+  remainingWork: number;
+}
 
 function isReadableFrame(frame: LuminanceFrame): boolean {
   'worklet';
@@ -22,31 +38,61 @@ function isReadableFrame(frame: LuminanceFrame): boolean {
   );
 }
 
-/** Finds every DICT_4X4_50 marker. The result depends on this frame only. */
-export function detectMarkers(luminanceFrame: LuminanceFrame): DetectedMarker[] {
+/** Starts in the middle, where the user aims, in case the work runs out before the last row. */
+function listScanRows(height: number): number[] {
   'worklet';
-  if (!isReadableFrame(luminanceFrame)) return [];
-  const frame = measureNoise(luminanceFrame);
-  const buffers = getScratchBuffers(frame.height * frame.bytesPerRow);
-  resetVisitedMap(frame, buffers.visitedMap);
-  const markers: DetectedMarker[] = [];
-  const readQuad = (quad: Quad, contrast: number, reach: number): boolean => {
-    const center = getQuadCenter(quad);
-    if (markers.some((marker) => containsPoint(marker.corners, center))) return true;
-    const refined = refineQuad(frame, quad, contrast, reach);
-    const marker = refined && decodeMarker(frame, refined);
-    if (marker) markers.push(marker);
-    return marker !== null;
+  const middle = ROW_STEP * Math.round(height / 2 / ROW_STEP);
+  const rows = [middle];
+  for (let offset = ROW_STEP; offset <= middle; offset += ROW_STEP)
+    rows.push(middle - offset, middle + offset);
+  return rows.filter((y) => y > 0 && y < height - FRAME_MARGIN);
+}
+
+function isOnMarker(markers: DetectedMarker[], point: Point): boolean {
+  'worklet';
+  return markers.some(({ corners }) => containsPoint(corners, point));
+}
+
+function readCandidate(search: Search, candidate: Candidate): void {
+  'worklet';
+  const { frame, markers } = search;
+  search.remainingWork -= WORK_PER_CANDIDATE;
+  if (isOnMarker(markers, getQuadCenter(candidate.quad)) || !hasCodePattern(frame, candidate))
+    return;
+  search.remainingWork -= WORK_PER_DECODING;
+  const quad = refineQuad(frame, candidate);
+  const marker = quad && decodeMarker(frame, quad);
+  if (marker) markers.push(marker);
+}
+
+function followEdge(search: Search, edge: Edge): void {
+  'worklet';
+  const contour = traceContour(search.frame, search.buffers, edge);
+  search.remainingWork -= WORK_PER_CONTOUR + contour.stepCount;
+  if (contour.points.length === 0) return;
+  for (const candidate of findCandidates(contour, edge.contrast)) {
+    if (search.remainingWork > 0) readCandidate(search, candidate);
+  }
+}
+
+/** Finds every DICT_4X4_50 marker. The result depends on this frame only. */
+export function detectMarkers(frame: LuminanceFrame): DetectedMarker[] {
+  'worklet';
+  if (!isReadableFrame(frame)) return [];
+  const search: Search = {
+    frame: measureNoise(frame),
+    buffers: getScratchBuffers(frame.height * frame.bytesPerRow),
+    markers: [],
+    remainingWork: WORK_PER_PIXEL * frame.width * frame.height,
   };
-  for (let y = ROW_STEP; y < frame.height - FRAME_MARGIN; y += ROW_STEP) {
-    for (const edge of findEdges(frame, y)) {
-      if (isEdgeVisited(edge, buffers.visitedMap)) continue;
-      const contour = traceContour(frame, buffers, edge);
-      if (contour.points.length === 0) continue;
-      const quad = contour.isClosed ? fitQuad(contour.points) : null;
-      if (quad && readQuad(quad, edge.contrast, 0.75)) continue;
-      for (const guess of completeCorners(contour)) readQuad(guess, edge.contrast, 1.25);
+  const { visitedMap } = search.buffers;
+  resetVisitedMap(frame, visitedMap);
+  for (const y of listScanRows(frame.height)) {
+    for (const edge of findEdges(search.frame, y)) {
+      search.remainingWork -= WORK_PER_EDGE;
+      if (search.remainingWork <= 0) return search.markers;
+      if (!isEdgeVisited(edge, visitedMap)) followEdge(search, edge);
     }
   }
-  return markers;
+  return search.markers;
 }

@@ -3,43 +3,72 @@ import { CONTOUR_STEP, FRAME_MARGIN } from './trace-contour';
 import type { Edge } from './types';
 
 const SCAN_STEP = 4;
-/** Ink is at most this fraction of the paper's luminance. */
-const MAX_DARK_RATIO = 0.72;
-const MIN_CONTRAST = 10;
-const MIN_CONTRAST_IN_SIGMAS = 5;
+/** The dark side's luminance over the light side's. Fainter edges count on a plain background. */
+const PLAIN_DARK_RATIO = 0.8;
+const TEXTURED_DARK_RATIO = 0.62;
+const DARK_RATIO_PER_TEXTURE = 1.6;
+const MIN_CONTRAST = 12;
+const MIN_CONTRAST_IN_SIGMAS = 5.5;
+/** On some row through a marker, white follows black within this many pixels. */
+const MAX_DARK_RUN = 120;
+/** The fraction of an edge's contrast that the luminance must regain to end the dark run. */
+const MIN_RECOVERY_RATIO = 0.35;
 
-/** Finds the light-to-dark transitions of row `y`, from left to right. */
+/** Follows a fall from `light` to its bottom, which under blur is several samples further on. */
+function measureEdge(frame: MeasuredFrame, darkIndex: number, light: number, rowEnd: number): Edge {
+  'worklet';
+  const { data, bytesPerRow, isNoisy, sampleNoise } = frame;
+  let dark = light;
+  let darkestIndex = darkIndex;
+  for (let index = darkIndex; index < rowEnd; index += SCAN_STEP) {
+    const value = isNoisy ? readBlockMean(data, index, bytesPerRow) : data[index]!;
+    if (value >= dark - sampleNoise) break;
+    dark = value;
+    darkestIndex = index;
+  }
+  const threshold = (light + dark + 1) >> 1;
+  // This ends at the latest on the sample that had the value `light`.
+  let lightIndex = darkestIndex - CONTOUR_STEP;
+  while ((isNoisy ? readBlockMean(data, lightIndex, bytesPerRow) : data[lightIndex]!) < threshold) {
+    lightIndex -= CONTOUR_STEP;
+  }
+  return { index: lightIndex + CONTOUR_STEP, darkestIndex, threshold, contrast: light - dark };
+}
+
+/**
+ * Finds the light-to-dark transitions of row `y` that light soon follows again. That condition
+ * drops the long outline of a card on a dark table.
+ */
 export function findEdges(frame: MeasuredFrame, y: number): Edge[] {
   'worklet';
-  const { data, width, bytesPerRow, isNoisy, sampleNoise } = frame;
+  const { data, width, bytesPerRow, isNoisy, sampleNoise, textureRatio } = frame;
   const minContrast = Math.max(MIN_CONTRAST, MIN_CONTRAST_IN_SIGMAS * sampleNoise);
+  const darkRatio = Math.max(
+    TEXTURED_DARK_RATIO,
+    PLAIN_DARK_RATIO - DARK_RATIO_PER_TEXTURE * textureRatio,
+  );
   const rowEnd = y * bytesPerRow + width - FRAME_MARGIN;
   const edges: Edge[] = [];
+  let pendingEdge: Edge | null = null;
+  let recoveryLevel = 0;
+  // The highest luminance since the last edge, and the level below which the next edge starts.
   let light = 0;
   let maxDark = 0;
   for (let index = y * bytesPerRow; index < rowEnd; index += SCAN_STEP) {
-    let value = isNoisy ? readBlockMean(data, index, bytesPerRow) : data[index]!;
+    const value = isNoisy ? readBlockMean(data, index, bytesPerRow) : data[index]!;
     if (value > light) {
       light = value;
-      maxDark = Math.min(light * MAX_DARK_RATIO, light - minContrast);
+      maxDark = (light * darkRatio) | 0;
+      if (light - maxDark < minContrast) maxDark = (light - minContrast) | 0;
+      if (pendingEdge !== null && value > recoveryLevel) {
+        if (index - pendingEdge.index < MAX_DARK_RUN) edges.push(pendingEdge);
+        pendingEdge = null;
+      }
     } else if (value < maxDark) {
-      // A blurred edge keeps falling over several samples.
-      while (index + SCAN_STEP < rowEnd) {
-        const nextIndex = index + SCAN_STEP;
-        const next = isNoisy ? readBlockMean(data, nextIndex, bytesPerRow) : data[nextIndex]!;
-        if (next >= value - sampleNoise) break;
-        value = next;
-        index = nextIndex;
-      }
-      const threshold = (light + value + 1) >> 1;
-      let start = index;
-      for (;;) {
-        const left = start - CONTOUR_STEP;
-        if ((isNoisy ? readBlockMean(data, left, bytesPerRow) : data[left]!) >= threshold) break;
-        start = left;
-      }
-      edges.push({ index: start, darkestIndex: index, threshold, contrast: light - value });
-      light = 0;
+      pendingEdge = measureEdge(frame, index, light, rowEnd);
+      index = pendingEdge.darkestIndex;
+      light -= pendingEdge.contrast;
+      recoveryLevel = light + pendingEdge.contrast * MIN_RECOVERY_RATIO;
       maxDark = 0;
     }
   }

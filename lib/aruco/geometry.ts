@@ -2,7 +2,9 @@ import type { Point, Quad } from './types';
 
 export function getDistance(from: Point, to: Point): number {
   'worklet';
-  return Math.hypot(to.x - from.x, to.y - from.y);
+  const offsetX = to.x - from.x;
+  const offsetY = to.y - from.y;
+  return Math.sqrt(offsetX * offsetX + offsetY * offsetY);
 }
 
 export function getQuadCenter(quad: Quad): Point {

@@ -1,93 +1,91 @@
 import { readBlockMean, type MeasuredFrame } from './measure-noise';
 import { MAX_CONTOUR_STEPS, type ScratchBuffers } from './scratch-buffers';
-import type { Contour, Edge, LuminanceFrame, Point } from './types';
+import type { Edge, Point } from './types';
 
 /** Contours run on the pixels whose two coordinates are multiples of this. */
 export const CONTOUR_STEP = 2;
-/** Contours end this close to the frame's sides, so that no step reads outside the frame. */
+/** Contours end this close to the right and bottom sides, so that no step reads past the frame. */
 export const FRAME_MARGIN = 4;
 /** The value of the margin in the visited map. No threshold reaches it. */
-const MARGIN_MARK = 255;
-/** Thresholds that differ by less than this fraction of the contrast give the same contour. */
-const SAME_THRESHOLD_RATIO = 0.2;
-const MIN_STEP_COUNT = 30;
-const PREFERRED_POINT_COUNT = 20;
+export const MARGIN_MARK = 255;
+/** A contour has left its object when its slope is faint at several checks in a row. */
+const STEPS_PER_SLOPE_CHECK = 4;
+const MAX_FAINT_CHECKS = 3;
+const FAINT_SLOPE_PER_START_SLOPE = 0.3;
+const FAINT_SLOPE_PER_CONTRAST = 0.12;
+const MIN_STEP_COUNT = 32;
+const PREFERRED_POINT_COUNT = 26;
 const MAX_STEPS_PER_POINT = 6;
 
-export function resetVisitedMap(frame: LuminanceFrame, visitedMap: Uint8Array): void {
-  'worklet';
-  const { width, height, bytesPerRow } = frame;
-  const lastColumn = width - FRAME_MARGIN + (width % CONTOUR_STEP);
-  const bottomStart = (height - FRAME_MARGIN) * bytesPerRow;
-  visitedMap.fill(MARGIN_MARK, 0, bytesPerRow);
-  visitedMap.fill(0, bytesPerRow, bottomStart);
-  visitedMap.fill(MARGIN_MARK, bottomStart, height * bytesPerRow);
-  for (let rowStart = 0; rowStart < bottomStart; rowStart += CONTOUR_STEP * bytesPerRow) {
-    visitedMap[rowStart] = MARGIN_MARK;
-    visitedMap[rowStart + lastColumn] = MARGIN_MARK;
-  }
+/** The boundary of a dark region, with the dark side on the right of the direction of travel. */
+export interface Contour {
+  /** Evenly spaced samples; empty if the contour is too short for a marker. */
+  points: Point[];
+  isClosed: boolean;
+  stepCount: number;
 }
 
-/** Whether a contour with a similar threshold already crosses the slope of `edge`. */
-export function isEdgeVisited(edge: Edge, visitedMap: Uint8Array): boolean {
-  'worklet';
-  const { index, darkestIndex, threshold, contrast } = edge;
-  const reach = Math.max(CONTOUR_STEP, darkestIndex - index);
-  for (let pixel = index - reach; pixel <= index + reach; pixel += CONTOUR_STEP) {
-    const difference = visitedMap[pixel]! - threshold;
-    if (Math.abs(difference) < contrast * SAME_THRESHOLD_RATIO) return true;
-  }
-  return false;
+interface BoundaryEnd {
+  /** An index in `contourPixels`. */
+  lastStep: number;
+  isClosed: boolean;
 }
 
-/**
- * Walks along the dark side of the boundary, clockwise (`direction` 1) or anticlockwise (-1),
- * and stores each step's pixel. Returns the index in `contourPixels` of the last step.
- */
+/** Walks along the boundary's dark side, clockwise (`direction` 1) or anticlockwise (-1). */
 function followBoundary(
   frame: MeasuredFrame,
   buffers: ScratchBuffers,
   edge: Edge,
   direction: 1 | -1,
-): { lastStep: number; isClosed: boolean } {
+): BoundaryEnd {
   'worklet';
   const { data, bytesPerRow, isNoisy } = frame;
   const { visitedMap, contourPixels } = buffers;
-  const { index: start, threshold } = edge;
+  const { index: start, threshold, contrast } = edge;
   const left = -CONTOUR_STEP;
-  const stepLimit = MAX_CONTOUR_STEPS + direction * MAX_CONTOUR_STEPS;
+  const faintSlope = Math.min(
+    FAINT_SLOPE_PER_START_SLOPE * (data[start + left]! - data[start]!),
+    FAINT_SLOPE_PER_CONTRAST * contrast,
+  );
   // Both are offsets in `data`: along the boundary, and across it to the light side.
   let forward = -direction * CONTOUR_STEP * bytesPerRow;
   let outward = left;
   let pixel = start;
   let step = MAX_CONTOUR_STEPS;
-  while (step !== stepLimit && visitedMap[pixel] !== MARGIN_MARK) {
-    const ahead = pixel + forward;
-    const diagonal = ahead + outward;
-    const previousForward = forward;
-    if ((isNoisy ? readBlockMean(data, ahead, bytesPerRow) : data[ahead]!) >= threshold) {
-      forward = -outward;
-      outward = previousForward;
-    } else if (
-      (isNoisy ? readBlockMean(data, diagonal, bytesPerRow) : data[diagonal]!) < threshold
-    ) {
-      pixel = diagonal;
-      forward = outward;
-      outward = -previousForward;
-    } else {
-      pixel = ahead;
+  let faintCount = 0;
+  for (let check = 0; check < MAX_CONTOUR_STEPS / STEPS_PER_SLOPE_CHECK; check++) {
+    for (let count = 0; count < STEPS_PER_SLOPE_CHECK; count++) {
+      const ahead = pixel + forward;
+      if ((isNoisy ? readBlockMean(data, ahead, bytesPerRow) : data[ahead]!) >= threshold) {
+        // The dark region ends ahead: turn around this pixel's corner.
+        forward = -outward;
+        outward = ahead - pixel;
+      } else {
+        const diagonal = ahead + outward;
+        if ((isNoisy ? readBlockMean(data, diagonal, bytesPerRow) : data[diagonal]!) < threshold) {
+          // The dark region widens ahead: turn towards the light side.
+          forward = outward;
+          outward = pixel - ahead;
+          pixel = diagonal;
+        } else {
+          pixel = ahead;
+        }
+        if (visitedMap[pixel] === MARGIN_MARK) return { lastStep: step, isClosed: false };
+      }
+      step += direction;
+      contourPixels[step] = pixel;
+      if (outward === left) {
+        visitedMap[pixel] = threshold;
+        if (pixel === start) return { lastStep: step, isClosed: true };
+      }
     }
-    step += direction;
-    contourPixels[step] = pixel;
-    if (outward === left && visitedMap[pixel] !== MARGIN_MARK) {
-      visitedMap[pixel] = threshold;
-      if (pixel === start) return { lastStep: step, isClosed: true };
-    }
+    faintCount = data[pixel + outward]! - data[pixel]! < faintSlope ? faintCount + 1 : 0;
+    if (faintCount === MAX_FAINT_CHECKS) break;
   }
   return { lastStep: step, isClosed: false };
 }
 
-/** Traces the boundary between pixels below and above the threshold of `edge`. */
+/** Traces the boundary between the pixels below and above the threshold of `edge`. */
 export function traceContour(frame: MeasuredFrame, buffers: ScratchBuffers, edge: Edge): Contour {
   'worklet';
   const { bytesPerRow } = frame;
@@ -102,7 +100,7 @@ export function traceContour(frame: MeasuredFrame, buffers: ScratchBuffers, edge
   if (stepCount >= MIN_STEP_COUNT) {
     const stepsPerPoint = Math.min(
       MAX_STEPS_PER_POINT,
-      Math.round(stepCount / PREFERRED_POINT_COUNT),
+      Math.ceil(stepCount / PREFERRED_POINT_COUNT),
     );
     for (let step = firstStep; step < lastStep; step += stepsPerPoint) {
       const pixel = contourPixels[step]!;

@@ -31,11 +31,3 @@ export interface Edge {
   threshold: number;
   contrast: number;
 }
-
-/** The boundary of a dark region, with the dark side on the right of the direction of travel. */
-export interface Contour {
-  /** Evenly spaced samples; empty if the contour is too short for a marker. */
-  points: Point[];
-  isClosed: boolean;
-  stepCount: number;
-}
