@@ -20,6 +20,11 @@ module.exports = {
     ignorePattern.replace('(?!(', `(?!(${ESM_PACKAGES.join('|')}|`),
     ...otherIgnorePatterns,
   ],
+  moduleNameMapper: {
+    ...preset.moduleNameMapper,
+    // The entry that Metro uses. The worklets of the CommonJS build capture whole modules.
+    '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+  },
   setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/jest-setup.ts'],
   // The first render in a worker transforms the whole React Native module graph.

@@ -11,8 +11,8 @@ import { CardIcon } from './card-icon';
 import { CATEGORY_CLASSES } from './category-classes';
 import { formatBlockValue, formatCloserNote, type BlockView } from './describe-block';
 
-const RING_COLORS = { active: 'primary', error: 'light-red' } as const;
-const NARROW_BLOCK_WIDTH = 260;
+const RING_COLORS = { active: 'primary', invalid: undefined, error: 'light-red' } as const;
+const NARROW_BLOCK_WIDTH = 275;
 const MAX_VALUE_FONT_SCALE = 1.5;
 
 interface BlockBodyProps {

@@ -19,7 +19,7 @@ export function BlockGutter({ position, mark }: BlockGutterProps): ReactElement 
           <CarTopView size={36} />
         </View>
       )}
-      {mark === 'error' && (
+      {(mark === 'invalid' || mark === 'error') && (
         <View className="min-h-7 min-w-7 items-center justify-center rounded-full bg-destructive px-1">
           <Text
             variant="caption"

@@ -11,7 +11,8 @@ export interface BlockView {
   depth: number;
   /** For a `closer`: the card whose body it closes. */
   openerCardId?: string;
-  mark?: 'active' | 'error';
+  /** `invalid` is a validation error; `error` is the block at which a run failed. */
+  mark?: 'active' | 'invalid' | 'error';
   /** For a running Repeat: the 1-based iteration. */
   loopIteration?: number;
 }
@@ -50,7 +51,7 @@ export function describeBlock(view: BlockView): string {
     `${getCard(block.cardId).label} ${formatCloserNote(view)}`.trim(),
     formatBlockValue(view),
     depth > 0 && i18n.t('common.block.depth', { count: depth }),
-    mark && i18n.t(`common.block.${mark}`),
+    mark && i18n.t(mark === 'active' ? 'common.block.active' : 'common.block.error'),
   ];
   return i18n.t('common.block.label', {
     position: block.position,

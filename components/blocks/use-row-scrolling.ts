@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useCallback, useRef, type RefObject } from 'react';
+import { useCallback, useEffect, useRef, type RefObject } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { LIST_TOP_PADDING } from './block-metrics';
 
@@ -9,9 +9,11 @@ interface RowScrolling<Item> {
   scrollRowIntoView: (index: number) => void;
 }
 
+/** Keeps the block at `followedPosition`, if any, in view. */
 export function useRowScrolling<Item>(
   rowHeight: number,
   viewportHeight: number,
+  followedPosition?: number | null,
 ): RowScrolling<Item> {
   const listRef = useRef<FlashListRef<Item>>(null);
   const isMotionReduced = useReducedMotion();
@@ -28,6 +30,10 @@ export function useRowScrolling<Item>(
     },
     [rowHeight, viewportHeight, isMotionReduced],
   );
+
+  useEffect(() => {
+    if (followedPosition) scrollRowIntoView(followedPosition - 1);
+  }, [followedPosition, scrollRowIntoView]);
 
   return { listRef, scrollRowIntoView };
 }

@@ -17,12 +17,14 @@ import {
   useRowHeight,
 } from '@/components/blocks/block-metrics';
 import { createBlockView, type BlockView } from '@/components/blocks/describe-block';
+import { getRunMarks } from '@/components/blocks/run-marks';
 import { useRowScrolling } from '@/components/blocks/use-row-scrolling';
 import { analyzeStructure } from '@/lib/program/analyze-structure';
 import { getGroupSize } from '@/lib/program/block-edits';
 import { createBlock } from '@/lib/program/create-block';
 import type { Block } from '@/lib/program/program';
 import type { ValidationError } from '@/lib/program/validate-program';
+import type { DriveProgress } from '@/lib/simulator/test-drive-state';
 import { BlockPlaceholder } from './block-placeholder';
 import { splitDraggedRows } from './drag-geometry';
 import { DragOverlay } from './drag-overlay';
@@ -43,8 +45,8 @@ interface BlockEditorProps {
   ref: Ref<BlockEditorHandle>;
   blocks: readonly Block[];
   errors: readonly ValidationError[];
-  /** The block that the Test drive beside the list is running. */
-  activePosition: number | null;
+  /** The state of the Test drive beside the list, on a tablet. */
+  driveProgress: DriveProgress | null;
   isLocked: boolean;
   size: CanvasSize;
   actions: BlockActions;
@@ -55,7 +57,7 @@ export function BlockEditor({
   ref,
   blocks,
   errors,
-  activePosition,
+  driveProgress,
   isLocked,
   size,
   actions,
@@ -63,7 +65,11 @@ export function BlockEditor({
 }: BlockEditorProps): ReactElement {
   const rowHeight = useRowHeight();
   const blockWidth = size.rowWidth - GUTTER_WIDTH - RIGHT_MARGIN;
-  const { listRef, scrollRowIntoView } = useRowScrolling<BlockView>(rowHeight, size.height);
+  const { listRef, scrollRowIntoView } = useRowScrolling<BlockView>(
+    rowHeight,
+    size.height,
+    driveProgress?.activePosition,
+  );
   useImperativeHandle(ref, () => ({ scrollRowIntoView }));
 
   const nodes = useMemo(() => analyzeStructure(blocks), [blocks]);
@@ -102,11 +108,6 @@ export function BlockEditor({
     actions.applyEdit((current) => [...current, createBlock(cardId)]);
   }
 
-  function getMark({ position }: Block): BlockView['mark'] {
-    if (errorPositions.has(position)) return 'error';
-    return position === activePosition ? 'active' : undefined;
-  }
-
   if (blocks.length === 0) return <EmptyProgram onAddCard={appendCard} />;
   return (
     <GestureDetector gesture={gesture}>
@@ -126,7 +127,8 @@ export function BlockEditor({
           renderItem={({ item: view, index }) => (
             <EditableBlockRow
               {...view}
-              mark={getMark(view.block)}
+              {...getRunMarks(view.block.position, driveProgress ?? {})}
+              {...(errorPositions.has(view.block.position) && { mark: 'invalid' })}
               rowIndex={index}
               rowHeight={rowHeight}
               blockWidth={blockWidth}

@@ -13,6 +13,7 @@ import { useIsWideLayout } from '@/components/ui/use-is-wide-layout';
 import { canRunProgram } from '@/lib/program/can-run-program';
 import type { Program } from '@/lib/program/program';
 import { validateProgram } from '@/lib/program/validate-program';
+import type { DriveProgress } from '@/lib/simulator/test-drive-state';
 import { BlockEditor, type BlockEditorHandle } from './block-editor';
 import { BlockSheet } from './block-sheet';
 import { BuilderBar } from './builder-bar';
@@ -30,7 +31,7 @@ export function BuilderScreen({ program }: { program: Program }): ReactElement {
   const editorRef = useRef<BlockEditorHandle>(null);
   const [selectedBlockId, setSelectedBlockId] = useState<string | null>(null);
   const [isRenaming, setIsRenaming] = useState(false);
-  const [activePosition, setActivePosition] = useState<number | null>(null);
+  const [driveProgress, setDriveProgress] = useState<DriveProgress | null>(null);
 
   const isLocked = program.source === 'code';
   const errors = useMemo(() => (isLocked ? [] : validateProgram(blocks)), [isLocked, blocks]);
@@ -71,7 +72,7 @@ export function BuilderScreen({ program }: { program: Program }): ReactElement {
                 ref={editorRef}
                 blocks={blocks}
                 errors={errors}
-                activePosition={activePosition}
+                driveProgress={driveProgress}
                 isLocked={isLocked}
                 size={size}
                 actions={actions}
@@ -91,7 +92,7 @@ export function BuilderScreen({ program }: { program: Program }): ReactElement {
             />
           )}
         </View>
-        {isWide && <SidePane program={program} onActivePositionChange={setActivePosition} />}
+        {isWide && <SidePane program={program} onDriveProgress={setDriveProgress} />}
       </View>
       <BlockSheet
         blocks={blocks}

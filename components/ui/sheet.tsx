@@ -1,6 +1,6 @@
 import { Portal } from '@gorhom/portal';
 import { useIsFocused } from 'expo-router';
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useId, useState, type ReactElement } from 'react';
 import { BackHandler } from 'react-native';
 import { useSheetRegistration } from './sheet-host';
 import { SHEET_ANIMATION_MS, SheetSurface, type SheetProps } from './sheet-surface';
@@ -17,6 +17,8 @@ interface Presentation {
  * `BottomSheetModal` can stop responding when `present` and `dismiss` overlap.
  */
 export function Sheet(props: SheetProps): ReactElement | null {
+  // The portal renders all sheets as siblings, so their keys must differ.
+  const sheetId = useId();
   const isFocused = useIsFocused();
   const isOpen = props.isOpen && isFocused;
   const [presentation, setPresentation] = useState<Presentation | null>(null);
@@ -46,7 +48,11 @@ export function Sheet(props: SheetProps): ReactElement | null {
   if (!presentation) return null;
   return (
     <Portal>
-      <SheetSurface key={presentation.key} {...presentation.props} isOpen={isOpen} />
+      <SheetSurface
+        key={`${sheetId}-${presentation.key}`}
+        {...presentation.props}
+        isOpen={isOpen}
+      />
     </Portal>
   );
 }

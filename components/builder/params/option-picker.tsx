@@ -1,9 +1,9 @@
 import { clsx } from 'clsx';
+import ArrowBigUp from 'lucide-react-native/icons/arrow-big-up';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import { CarTopView } from '@/components/ui/car-top-view';
 import { Icon } from '@/components/ui/icon';
 import { MAX_COMPACT_FONT_SCALE, Text } from '@/components/ui/text';
 import { useThemeColors } from '@/components/ui/use-theme-colors';
@@ -29,8 +29,11 @@ function OptionPicture({ option }: { option: ParamOption }): ReactElement {
   }
   const quarterTurnCount = DIRECTIONS.findIndex((direction) => direction === option);
   return (
-    <View style={{ transform: [{ rotate: `${quarterTurnCount * 90}deg` }] }}>
-      <CarTopView size={48} />
+    <View
+      className="h-11 w-11 items-center justify-center rounded-full bg-movement"
+      style={{ transform: [{ rotate: `${quarterTurnCount * 90}deg` }] }}
+    >
+      <Icon icon={ArrowBigUp} color="movement-foreground" size={28} />
     </View>
   );
 }

@@ -29,17 +29,19 @@ export const builder = {
   moreProblems_one: '{{count}} more problem',
   moreProblems_other: '{{count}} more problems',
   fewerProblems: 'Show less',
+  // A no-break space keeps a block's number on the line of the word before it.
   error: {
-    missing_start: 'Put a Start card before block {{position, number}}',
+    missing_start: 'Put a Start card before block\u00a0{{position, number}}',
     extra_start: 'Block {{position, number}} is an extra Start. You only need one',
-    unclosed_body: '{{label}} in block {{position, number}} needs its own End card',
-    missing_end: 'Add an End card after block {{position, number}}',
+    unclosed_body: '{{label}} in block\u00a0{{position, number}} needs its own End card',
+    missing_end: 'Add an End card after block\u00a0{{position, number}}',
     block_after_end: 'Block {{position, number}} comes after the End, so the car would never do it',
-    misplaced_mode: 'Move {{label}} in block {{position, number}} right under Start',
+    misplaced_mode: 'Move {{label}} in block\u00a0{{position, number}} right under Start',
     extra_mode: 'Block {{position, number}} is an extra Mode card. Keep just one',
-    misplaced_else: 'Else in block {{position, number}} must be inside an If that has no Else yet',
+    misplaced_else:
+      'Else in block\u00a0{{position, number}} must be inside an If that has no Else yet',
     nesting_too_deep: 'Block {{position, number}} is inside too many others. Move it further out',
-    unknown_card: 'Trundle does not know the card in block {{position, number}}. Remove it',
+    unknown_card: 'Trundle does not know the card in block\u00a0{{position, number}}. Remove it',
   },
   param: {
     decrease: 'Less',
