@@ -46,12 +46,7 @@ export const CodeListingRow = memo(function CodeListingRow({
           {row.isContinuation ? '…' : row.lineNumber}
         </Text>
       </View>
-      <Text
-        allowFontScaling={false}
-        numberOfLines={1}
-        className="flex-1 pl-1 font-mono"
-        style={textStyle}
-      >
+      <Text allowFontScaling={false} className="flex-1 pl-1 font-mono" style={textStyle}>
         <ColoredTokens tokens={row.tokens} />
       </Text>
     </View>

@@ -8,7 +8,7 @@ import { createPageSvg } from '@/lib/printing/page-artwork';
 import { PAGE_SIZES, type PrintOptions } from '@/lib/printing/print-options';
 import type { PageSize } from '@/lib/printing/printer-service';
 
-const PAGE_HEIGHT = 216;
+const PAGE_HEIGHT = 192;
 
 function PagePreview({ page, pageSize }: { page: PrintPage; pageSize: PageSize }): ReactElement {
   const { t } = useTranslation();

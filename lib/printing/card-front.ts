@@ -13,8 +13,7 @@ const DESCRIPTION = { left: 288, fontSize: 25, lineHeight: 32, maxLineLength: 23
 const LUCIDE_VIEW_BOX_SIZE = 24;
 const AVERAGE_GLYPH_WIDTH_EM = 0.54;
 
-// A program block, with a notch above and a tab below. The outline also keeps the marker
-// detector from taking a dark panel with a light icon for a marker.
+// A program block, with a notch above and a tab below.
 const PANEL_PATH = [
   'M66 32H92q8 0 13 6l10 11q5 6 13 6h48q8 0 13-6l10-11q5-6 13-6H564a34 34 0 0 1 34 34',
   'V414a34 34 0 0 1-34 34H212q-8 0-13 6l-10 11q-5 6-13 6h-48q-8 0-13-6l-10-11q-5-6-13-6',
@@ -38,6 +37,18 @@ function drawIcon(cardId: string, color: string): string {
   return createElement('g', attributes, shapes);
 }
 
+// The halo is dark behind a light icon and light behind a dark one, so the two cancel out in a
+// blurred frame. Otherwise a distant dark panel with a light center decodes as marker 17.
+function drawHalo(iconColor: string): string {
+  return createElement('circle', {
+    cx: CENTER_X,
+    cy: ICON.centerY,
+    r: ICON.haloRadius,
+    fill: iconColor === PRINT_COLORS.white ? PRINT_COLORS.black : PRINT_COLORS.white,
+    'fill-opacity': 0.35,
+  });
+}
+
 function drawPanel({ id, category, label }: CardDef): string[] {
   const foreground = PRINT_COLORS[`${category}-foreground`];
   const fittingFontSize = Math.floor(LABEL.maxWidth / (label.length * AVERAGE_GLYPH_WIDTH_EM));
@@ -56,13 +67,7 @@ function drawPanel({ id, category, label }: CardDef): string[] {
       'letter-spacing': 2,
       'text-anchor': 'end',
     }),
-    createElement('circle', {
-      cx: CENTER_X,
-      cy: ICON.centerY,
-      r: ICON.haloRadius,
-      fill: PRINT_COLORS.white,
-      'fill-opacity': foreground === PRINT_COLORS.white ? 0.14 : 0.45,
-    }),
+    drawHalo(foreground),
     drawIcon(id, foreground),
     createText(label, {
       x: CENTER_X,

@@ -67,10 +67,11 @@ export function CodeInput({ draft, inputRef }: CodeInputProps): ReactElement {
   );
 
   return (
-    <View testID="code-input" className="flex-1 overflow-hidden rounded-3xl bg-code">
+    <View className="flex-1 overflow-hidden rounded-3xl bg-code">
       <ScrollView
         {...verticalHandlers}
         ref={verticalRef}
+        testID="code-input"
         indicatorStyle="white"
         keyboardShouldPersistTaps="always"
         contentContainerStyle={{

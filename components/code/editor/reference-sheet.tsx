@@ -5,7 +5,7 @@ import { CardChip } from '@/components/blocks/card-chip';
 import { Panel } from '@/components/ui/panel';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
-import { CAR_REFERENCE } from '@/lib/python/car-reference';
+import { CAR_REFERENCE, describeArgument } from '@/lib/python/car-reference';
 import { CodeSnippet } from '../code-snippet';
 
 interface ReferenceSheetProps {
@@ -29,16 +29,21 @@ export function ReferenceSheet({ isOpen, onInsert, onClose }: ReferenceSheetProp
               key={card.id}
               role="button"
               aria-label={t('code.reference.insert', { statement })}
-              accessibilityHint={card.description}
+              accessibilityHint={card.params.map(describeArgument).join('. ')}
               onPress={() => onInsert(statement)}
               className="active:opacity-60"
             >
               <Panel className="gap-2 p-2.5">
                 <View className="flex-row items-center gap-3">
                   <CardChip card={card} isIconOnly />
-                  <Text variant="label" className="flex-1">
-                    {card.label}
-                  </Text>
+                  <View className="flex-1">
+                    <Text variant="label">{card.label}</Text>
+                    {card.params.map((param) => (
+                      <Text key={param.key} variant="caption">
+                        {describeArgument(param)}
+                      </Text>
+                    ))}
+                  </View>
                 </View>
                 <CodeSnippet code={statement} />
               </Panel>

@@ -30,6 +30,8 @@ export const code = {
     title: 'Car functions',
     hint: 'Tap one to add it below the line you are on.',
     insert: 'Add {{statement}}',
+    numberRange: '{{name}}: {{min, number}} to {{max}}',
+    optionList: '{{name}}: {{options}}',
   },
   revert: {
     action: 'Revert to blocks',

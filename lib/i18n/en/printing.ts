@@ -21,8 +21,8 @@ export const printing = {
     single: 'Single-sided',
     double: 'Double-sided',
     hint: {
-      single: 'Print at 100%, with two-sided printing turned off.',
-      double: 'Print at 100%, two-sided, flipped on the long edge.',
+      single: 'Print at 100%, with two-sided off.',
+      double: 'Print at 100%, flipped on the long edge.',
     },
   },
   paper: { label: 'Paper', a4: 'A4', letter: 'Letter' },
