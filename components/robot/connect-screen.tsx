@@ -55,6 +55,7 @@ export function ConnectScreen({ runProgramId }: { runProgramId?: string }): Reac
     if (waitingProgram) runProgram(waitingProgram);
   }
 
+  if (problem) return <ScanProblemView problem={problem} />;
   if (connection.phase !== 'disconnected') {
     return (
       <ConnectionView
@@ -64,7 +65,6 @@ export function ConnectScreen({ runProgramId }: { runProgramId?: string }): Reac
       />
     );
   }
-  if (problem) return <ScanProblemView problem={problem} />;
   return (
     <RobotListView
       programName={waitingProgram?.name}

@@ -58,7 +58,10 @@ export function RobotRow({ robot, isRemembered, onPress }: RobotRowProps): React
           <Text variant="label" className="font-extrabold">
             {robot.name}
           </Text>
-          <Text className="text-muted-foreground">{details.join(' · ')}</Text>
+          <View className="flex-row flex-wrap gap-x-2">
+            {isRemembered && <Text className="font-extrabold">{t('robot.lastUsed')}</Text>}
+            <Text className="text-muted-foreground">{signalText}</Text>
+          </View>
         </View>
         <SignalBars strength={robot.signalStrength} />
       </Panel>

@@ -27,7 +27,7 @@ const PIECES = COLOR_TOKENS.flatMap((colorToken, colorIndex) =>
     return {
       colorToken,
       direction: ((index * Math.SQRT2) % 1) * 2 - 1,
-      strength: 0.35 + ((index ** 2 * Math.E) % 1) * 0.45,
+      strength: 0.2 + ((index ** 2 * Math.E) % 1) * 0.45,
     };
   }),
 );
@@ -63,7 +63,8 @@ export function Confetti(): ReactElement {
   return (
     <View
       aria-hidden
-      className="pointer-events-none absolute inset-0 items-center justify-end overflow-hidden"
+      pointerEvents="none"
+      className="absolute inset-0 items-center justify-end overflow-hidden"
     >
       {PIECES.map((piece, index) => (
         <ConfettiPiece key={index} {...piece} progress={progress} />

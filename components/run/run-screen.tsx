@@ -53,7 +53,7 @@ export function RunScreen({ program }: { program: Program }): ReactElement {
   return (
     <Screen
       title={describeRunProgress(run, marks) ?? program.name}
-      isFullWidth={isWideLayout}
+      isFullWidth={isWideLayout && hasBlocks}
       footer={<RunFooter program={program} run={run} outcome={describeRunOutcome(run, marks)} />}
     >
       {run.remoteMode ? <RemoteView mode={run.remoteMode} /> : programView}

@@ -52,6 +52,7 @@ export function createRobotStore({ robotLink, system, settings }: RobotDependenc
     },
     identifyRobot,
     forgetRobot: async () => {
+      isReconnectAllowed = false;
       await connector.closeConnection();
       settings.getState().forgetRobot();
     },

@@ -79,6 +79,17 @@ it('offers a working retry when the car was switched off after the scan', async 
   expect(getHeading('Connected to Trundle 7F3A')).toBeOnTheScreen();
 });
 
+it('names Bluetooth, not the robot, when it is switched off during an attempt', async () => {
+  const { setControls } = await openConnect();
+  setControls({ isPoweredOn: false });
+  await pressButton(/^Trundle 7F3A/);
+
+  setControls({ adapterState: 'off' });
+  await advanceTime(10_000);
+
+  expect(getHeading('Bluetooth is off')).toBeOnTheScreen();
+});
+
 it('offers a working retry after 10 s with no robot', async () => {
   const { setControls } = await openConnect({ carCount: 0 });
   await advanceTime(10_000);

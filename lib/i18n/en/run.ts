@@ -4,7 +4,7 @@ export const run = {
   runAgain: 'Run again',
   connect: 'Connect a robot',
   testDrive: 'Test drive',
-  notReady: 'This program is not ready to run. Fix it first.',
+  notReady: 'This program is not ready to run yet.',
   fixIt: 'Fix it',
   noRobot: {
     title: 'No robot is connected',
@@ -34,8 +34,8 @@ export const run = {
   },
   remote: {
     title: 'You drive!',
-    rc: { label: 'Joystick', hint: 'Push the stick to drive. Let go to stop.' },
-    tank: { label: 'Two levers', hint: 'One lever for each wheel. Let go to stop.' },
+    rc: { label: 'Joystick', hint: 'Push the stick to drive.\nLet go to stop.' },
+    tank: { label: 'Two levers', hint: 'One lever for each wheel.\nLet go to stop.' },
     leftLever: 'Left',
     rightLever: 'Right',
     actionHint: 'Each action drives for one second',
