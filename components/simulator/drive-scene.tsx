@@ -1,5 +1,5 @@
 import Package from 'lucide-react-native/icons/package';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { Confetti } from '@/components/run/confetti';
@@ -12,7 +12,11 @@ import { DriveStatus } from './drive-status';
 import { PlayMat } from './play-mat';
 
 /** The mat above its status line. Fills its parent. */
-export function DriveScene({ store }: { store: TestDriveStore }): ReactElement {
+export const DriveScene = memo(function DriveScene({
+  store,
+}: {
+  store: TestDriveStore;
+}): ReactElement {
   const { t } = useTranslation();
   const isDone = useStore(store, (state) => state.phase === 'done');
   const [isBoxEditorOpen, setIsBoxEditorOpen] = useState(false);
@@ -37,4 +41,4 @@ export function DriveScene({ store }: { store: TestDriveStore }): ReactElement {
       </Sheet>
     </Panel>
   );
-}
+});

@@ -19,33 +19,39 @@ const APPEARANCES: Record<TestDrivePhase, { expression: MascotExpression; surfac
   collided: { expression: 'worried', surface: 'bg-primary-soft' },
 };
 
-export function DriveStatus({ store }: { store: TestDriveStore }): ReactElement {
-  const phase = useStore(store, (state) => state.phase);
-  const isRemote = useStore(store, (state) => state.remoteMode !== null);
+/** Separate from the mascot, because the text changes with every step. */
+function StatusText({ store }: { store: TestDriveStore }): ReactElement {
   const { title, detail } = useStore(store, useShallow(describeDrive));
-  const { expression, surface } = APPEARANCES[phase];
-
   // Steps change faster than speech, so they are announced only at a pause.
-  const isAnnounced = phase !== 'playing' || isRemote;
+  const isAnnounced = useStore(
+    store,
+    (state) => state.phase !== 'playing' || state.remoteMode !== null,
+  );
   useAnnouncement(isAnnounced ? `${title} ${detail}` : null);
 
   return (
+    <View accessible className="flex-1">
+      <Text maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} className="font-extrabold leading-5">
+        {title}
+      </Text>
+      <Text variant="caption" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+        {detail}
+      </Text>
+    </View>
+  );
+}
+
+export function DriveStatus({ store }: { store: TestDriveStore }): ReactElement {
+  const { expression, surface } = useStore(store, (state) => APPEARANCES[state.phase]);
+  return (
     <View
-      accessible
       className={clsx(
         'flex-row items-center gap-2 border-t-2 border-border px-2.5 py-1.5',
         surface,
       )}
     >
       <Mascot size={40} expression={expression} />
-      <View className="flex-1">
-        <Text maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} className="font-extrabold leading-5">
-          {title}
-        </Text>
-        <Text variant="caption" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
-          {detail}
-        </Text>
-      </View>
+      <StatusText store={store} />
     </View>
   );
 }

@@ -31,8 +31,7 @@ function LightGlow({ lightColor }: { lightColor: LightColor }): ReactElement {
         </RadialGradient>
       </Defs>
       <Circle r={38} fill={color} fillOpacity={0.28} />
-      <Path d="M-13 -22L-40 -90H6L-5 -22Z" fill={`url(#${gradientId})`} />
-      <Path d="M13 -22L40 -90H-6L5 -22Z" fill={`url(#${gradientId})`} />
+      <Path d="M-14 -20L-44 -90H44L14 -20Z" fill={`url(#${gradientId})`} />
     </Svg>
   );
 }

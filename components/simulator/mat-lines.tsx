@@ -42,7 +42,14 @@ export function MatLines({ store, camera, pose }: MatLinesProps): ReactElement {
 
   return (
     <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
-      <AnimatedPath animatedProps={gridProps} stroke={colors['mat-line']} strokeWidth={1.5} />
+      <AnimatedPath
+        animatedProps={gridProps}
+        stroke={colors['mat-line']}
+        strokeWidth={1.5}
+        fill={colors['mat-line']}
+        fillOpacity={0.35}
+        fillRule="evenodd"
+      />
       <MatTrail store={store} camera={camera} />
       {sensorRangeCm > 0 && <SensorRay camera={camera} pose={pose} rangeCm={sensorRangeCm} />}
     </Svg>

@@ -4,7 +4,6 @@ import { G } from 'react-native-svg';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { useThemeColors } from '@/components/ui/use-theme-colors';
-import type { LightColor } from '@/lib/cards/card-def';
 import type { Point } from '@/lib/simulator/kinematics';
 import { createPolylinePath } from '@/lib/simulator/mat-paths';
 import type { TestDriveState, TestDriveStore } from '@/lib/simulator/test-drive-store';
@@ -31,10 +30,7 @@ const TrailStroke = memo(function TrailStroke({
   strokeId,
 }: TrailStrokeProps): ReactElement {
   const colors = useThemeColors();
-  const color: LightColor | null = useStore(
-    store,
-    ({ trail }) => findStroke(trail, strokeId)?.color ?? null,
-  );
+  const color = useStore(store, ({ trail }) => findStroke(trail, strokeId)?.color ?? null);
   const selectPoints = useCallback(
     ({ trail }: TestDriveState) => findStroke(trail, strokeId)?.points ?? NO_POINTS,
     [strokeId],

@@ -50,7 +50,7 @@ function SizedPlayMat({ store, size }: PlayMatProps & { size: Size }): ReactElem
           <MatBoxes store={store} camera={motion.camera} />
           <MatCar store={store} {...motion} />
           {lastTone && <ToneBubble key={lastTone.count} tone={lastTone.tone} {...motion} />}
-          <View className="absolute bottom-1.5 right-1.5 rounded-full bg-mat px-2">
+          <View className="absolute bottom-1.5 right-1.5 rounded-full border border-mat-line bg-card px-2 py-0.5">
             <Text variant="caption" maxFontSizeMultiplier={1} className="text-xs">
               {t('simulator.scale')}
             </Text>

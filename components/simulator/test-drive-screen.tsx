@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import { router } from 'expo-router';
 import Blocks from 'lucide-react-native/icons/blocks';
 import Bluetooth from 'lucide-react-native/icons/bluetooth';
@@ -27,6 +28,8 @@ function PlayableScreen({ program: { blocks } }: TestDriveScreenProps): ReactEle
   const store = useTestDrive(blocks);
   const isWide = useIsWideLayout();
   const isRemote = useStore(store, (state) => state.remoteMode !== null);
+  // On a phone the remote controls take the list's space.
+  const hasBlockList = isWide || !isRemote;
 
   return (
     <Screen
@@ -35,12 +38,16 @@ function PlayableScreen({ program: { blocks } }: TestDriveScreenProps): ReactEle
       footerVariant="bar"
       isFullWidth
     >
-      <View className={isWide ? 'flex-1 flex-row-reverse' : 'flex-1'}>
-        <View className={isWide ? 'flex-1 pb-4 pr-4' : 'flex-[3] px-4 pb-1'}>
+      <View className={clsx('flex-1', isWide && 'flex-row-reverse')}>
+        <View className={clsx('flex-[3] pr-4', isWide ? 'pb-4' : 'pl-4')}>
           <DriveScene store={store} />
         </View>
-        <View className={isWide ? 'w-[380px]' : isRemote ? undefined : 'flex-[2]'}>
-          {(isWide || !isRemote) && <DriveBlockList store={store} blocks={blocks} />}
+        <View className={clsx(hasBlockList && 'flex-[2]', isWide && 'max-w-sm')}>
+          {hasBlockList && (
+            <View className={clsx('flex-1', !isWide && 'mt-2.5 border-t-2 border-border')}>
+              <DriveBlockList store={store} blocks={blocks} />
+            </View>
+          )}
           <DriveRemote store={store} />
         </View>
       </View>

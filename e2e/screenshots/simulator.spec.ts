@@ -39,21 +39,17 @@ test('a drawing', async ({ page }) => {
   await saveScreenshot(page, 'simulator-done', 2000);
 });
 
-test('lights, horn and sensor', async ({ page }) => {
-  const turn = ['turn_right', ['forward', { distance: 15 }], 'turn_left'];
-  await openTestDrive(page, [
-    'lights',
-    ...turn,
-    'go',
-    'repeat_forever',
-    'wait_until_clear',
-    'horn',
-    'end',
-  ]);
-  await tapCell(page, { column: 1, row: 3 });
+test('the horn', async ({ page }) => {
+  await openTestDrive(page, ['light_color', 'repeat_forever', 'horn', 'end']);
   await getButton(page, 'Play').click();
   await expect(page.getByText('Honk!')).toBeVisible();
-  await saveScreenshot(page, 'simulator-horn', 200);
+  await saveScreenshot(page, 'simulator-horn');
+});
+
+test('the sensor at a box', async ({ page }) => {
+  await openTestDrive(page, ['lights', 'go', 'repeat_forever', 'wait_until_clear', 'end']);
+  await tapCell(page, { column: 0, row: 3 });
+  await getButton(page, 'Play').click();
   await expect(page.getByText('Tap the box to clear the way.')).toBeVisible();
   await saveScreenshot(page, 'simulator-blocked');
 });

@@ -7,9 +7,10 @@ const CAMERA = fitCamera(
   { width: 130, height: 120 },
 );
 
-test('grid lines lie on the edges of the squares', () => {
+test('the grid stripes lie on the edges of every second column and row', () => {
   expect(createGridPath(CAMERA)).toBe(
-    'M5.0 0V120M65.0 0V120M125.0 0V120M0 0.0H130M0 60.0H130M0 120.0H130',
+    'M-115.0 -2h60.0V122h-60.0ZM5.0 -2h60.0V122h-60.0ZM125.0 -2h60.0V122h-60.0Z' +
+      'M-2 -60.0v60.0H132v-60.0ZM-2 60.0v60.0H132v-60.0Z',
   );
 });
 
