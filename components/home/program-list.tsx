@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { Text } from '@/components/ui/text';
@@ -8,7 +8,6 @@ import type { ProgramListItem } from '@/lib/program/program-list';
 import { ProgramOptionsSheet } from './program-options-sheet';
 import { ProgramRow } from './program-row';
 import { useCurrentTime } from './use-current-time';
-import { useProgramActions } from './use-program-actions';
 
 /** Includes a small tablet in portrait. */
 const TWO_COLUMN_MIN_WIDTH = 700;
@@ -19,7 +18,6 @@ const VISIBLE_CONTENT_POSITION = { disabled: true };
 export function ProgramList({ items }: { items: readonly ProgramListItem[] }): ReactElement {
   const { t } = useTranslation();
   const { programs } = useStores();
-  const { showProgram } = useProgramActions();
   const now = useCurrentTime();
   const columnCount = useWindowDimensions().width >= TWO_COLUMN_MIN_WIDTH ? 2 : 1;
   const listRef = useRef<FlashListRef<ProgramListItem>>(null);
@@ -31,10 +29,15 @@ export function ProgramList({ items }: { items: readonly ProgramListItem[] }): R
     listRef.current?.scrollToOffset({ offset: 0 });
   }, [firstProgramId]);
 
-  async function showOptions(programId: string): Promise<void> {
-    await programs.getState().openProgram(programId);
-    setOptionsProgramId(programId);
-  }
+  const showOptions = useCallback(
+    (programId: string) => {
+      void programs
+        .getState()
+        .openProgram(programId)
+        .then(() => setOptionsProgramId(programId));
+    },
+    [programs],
+  );
 
   return (
     <>
@@ -50,14 +53,7 @@ export function ProgramList({ items }: { items: readonly ProgramListItem[] }): R
             {t('home.myPrograms')}
           </Text>
         }
-        renderItem={({ item }) => (
-          <ProgramRow
-            item={item}
-            now={now}
-            onOpen={() => showProgram(item.id)}
-            onShowOptions={() => void showOptions(item.id)}
-          />
-        )}
+        renderItem={({ item }) => <ProgramRow {...item} now={now} onShowOptions={showOptions} />}
       />
       <ProgramOptionsSheet
         item={items.find(({ id }) => id === optionsProgramId)}

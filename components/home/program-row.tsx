@@ -1,5 +1,5 @@
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { IconButton } from '@/components/ui/icon-button';
@@ -7,16 +7,22 @@ import { Panel } from '@/components/ui/panel';
 import { Text } from '@/components/ui/text';
 import { formatProgramDetails, type ProgramListItem } from '@/lib/program/program-list';
 import { ProgramThumbnail } from './program-thumbnail';
+import { useProgramActions } from './use-program-actions';
 
-interface ProgramRowProps {
-  item: ProgramListItem;
+type ProgramRowProps = ProgramListItem & {
   now: Date;
-  onOpen: () => void;
-  onShowOptions: () => void;
-}
+  onShowOptions: (programId: string) => void;
+};
 
-export function ProgramRow({ item, now, onOpen, onShowOptions }: ProgramRowProps): ReactElement {
+/** Memoized, because Home stays mounted under the Builder and each edit changes one summary. */
+export const ProgramRow = memo(function ProgramRow({
+  now,
+  onShowOptions,
+  ...item
+}: ProgramRowProps): ReactElement {
   const { t } = useTranslation();
+  const { showProgram } = useProgramActions();
+  const showOptions = (): void => onShowOptions(item.id);
   const details = formatProgramDetails(item, now);
 
   return (
@@ -24,8 +30,8 @@ export function ProgramRow({ item, now, onOpen, onShowOptions }: ProgramRowProps
       <Pressable
         role="button"
         aria-label={`${item.name}, ${details}`}
-        onPress={item.isUnreadable ? onShowOptions : onOpen}
-        onLongPress={onShowOptions}
+        onPress={item.isUnreadable ? showOptions : () => showProgram(item.id)}
+        onLongPress={showOptions}
         className="flex-1 flex-row items-center gap-3 self-stretch py-3 pl-3 active:opacity-60"
       >
         <ProgramThumbnail item={item} />
@@ -42,8 +48,8 @@ export function ProgramRow({ item, now, onOpen, onShowOptions }: ProgramRowProps
         variant="ghost"
         icon={EllipsisVertical}
         accessibilityLabel={t('home.options', { name: item.name })}
-        onPress={onShowOptions}
+        onPress={showOptions}
       />
     </Panel>
   );
-}
+});

@@ -1,5 +1,5 @@
 /** A multiplication beyond the times tables: 13 to 19, by 6 to 9. */
-export interface GateQuestion {
+interface GateQuestion {
   multiplicand: number;
   multiplier: number;
 }

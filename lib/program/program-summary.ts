@@ -3,7 +3,7 @@ import { getCard } from '../cards/deck';
 import { analyzeStructure } from './analyze-structure';
 import type { Program } from './program';
 
-export const THUMBNAIL_BLOCK_COUNT = 6;
+const THUMBNAIL_BLOCK_COUNT = 6;
 
 /** What Home shows of a program, so that start-up reads no block list. */
 export const programSummarySchema = z.object({

@@ -6,7 +6,7 @@ export interface PackageNotice {
   text: string;
 }
 
-export interface LicenseTable {
+interface LicenseTable {
   /** Each distinct paragraph once: most notices differ only in their copyright line. */
   paragraphs: string[];
   packages: { name: string; license: string; paragraphIndices: number[] }[];

@@ -17,12 +17,13 @@ export const home = {
   },
   editedCode: 'Python code',
   details: '{{content}} · {{lastEdited}}',
+  /** The no-break spaces keep a number on the line of its unit. */
   lastEdited: {
     justNow: 'Just now',
-    minutesAgo_one: '{{count}} minute ago',
-    minutesAgo_other: '{{count}} minutes ago',
-    hoursAgo_one: '{{count}} hour ago',
-    hoursAgo_other: '{{count}} hours ago',
+    minutesAgo_one: '{{count}}\u00A0minute ago',
+    minutesAgo_other: '{{count}}\u00A0minutes ago',
+    hoursAgo_one: '{{count}}\u00A0hour ago',
+    hoursAgo_other: '{{count}}\u00A0hours ago',
     yesterday: 'Yesterday',
   },
   options: 'Options for {{name}}',
