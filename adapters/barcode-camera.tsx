@@ -31,7 +31,10 @@ export function BarcodeCamera({
       enableTorch={isTorchOn}
       barcodeScannerSettings={BARCODE_SETTINGS}
       onBarcodeScanned={(result) => onBarcode(toBarcode(result))}
-      onMountError={onError}
+      onMountError={({ message }) => {
+        console.warn('The barcode camera session failed.', message);
+        onError();
+      }}
     />
   );
 }

@@ -61,9 +61,10 @@ export function MarkerCamera<Detection>(props: MarkerCameraProps<Detection>): Re
       'worklet';
       try {
         scheduleOnRN(reportDetection, detect(readLuminanceFrame(frame)), readFrameGeometry(frame));
-      } catch {
-        // VisionCamera only logs an exception from this callback, so the screen would not know.
+      } catch (error) {
+        // VisionCamera logs an exception from this callback, but does not pass it to `onError`.
         scheduleOnRN(reportFrameError);
+        throw error;
       } finally {
         frame.dispose();
       }
@@ -102,7 +103,10 @@ export function MarkerCamera<Detection>(props: MarkerCameraProps<Detection>): Re
       allowHapticsAndSystemSoundsPlayback
       onStarted={() => setIsRunning(true)}
       onStopped={() => setIsRunning(false)}
-      onError={onError}
+      onError={(error) => {
+        console.warn('The marker camera session failed.', error);
+        onError();
+      }}
     />
   );
 }

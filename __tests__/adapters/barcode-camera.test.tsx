@@ -51,6 +51,7 @@ describe('BarcodeCamera', () => {
   });
 
   it('reports a camera that could not start', () => {
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
     const { onError } = renderCamera();
 
     getCameraProps().onMountError({ message: 'Camera could not be started' });

@@ -58,8 +58,15 @@ function renderCamera(overrides = {}) {
 const getOutputOptions = () => useFrameOutput.mock.lastCall[0];
 const getCameraProps = () => screen.getByTestId('vision-camera').props;
 
-async function deliverFrame(frame) {
-  await act(async () => getOutputOptions().onFrame(frame));
+/** Like VisionCamera, which catches and logs an exception from `onFrame`. */
+async function deliverFrame(frame, logError = jest.fn()) {
+  await act(async () => {
+    try {
+      getOutputOptions().onFrame(frame);
+    } catch (error) {
+      logError(error);
+    }
+  });
 }
 
 beforeEach(() => {
@@ -100,15 +107,18 @@ describe('MarkerCamera', () => {
     expect(frame.dispose).toHaveBeenCalledTimes(1);
   });
 
-  it('reports an unreadable frame as an error', async () => {
+  it('reports an unreadable frame and lets its cause be logged', async () => {
     const { onError } = renderCamera();
+    const logError = jest.fn();
 
-    await deliverFrame(createUnreadableFrame());
+    await deliverFrame(createUnreadableFrame(), logError);
 
     expect(onError).toHaveBeenCalledTimes(1);
+    expect(logError).toHaveBeenCalledWith(new Error('Failed to lock the buffer.'));
   });
 
   it('reports a session error', () => {
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
     const { onError } = renderCamera();
 
     getCameraProps().onError(new Error('The camera is in use.'));

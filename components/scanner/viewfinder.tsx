@@ -74,6 +74,7 @@ export function Viewfinder({
             )
           }
         />
+        {/* Toasts go under the header, because scan notices take the bottom of the preview. */}
         <View pointerEvents="box-none" className="absolute inset-x-0 top-0 h-48">
           <ToastHost />
         </View>

@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { Pressable, ScrollView, StyleSheet, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -52,18 +52,26 @@ function TrayButton({
 export function CardTray({ controls }: { controls: CameraControlsStore }): ReactNode {
   const insets = useSafeAreaInsets();
   const isVisible = useStore(controls, (state) => state.isTrayVisible);
+  const [heldRows, setHeldRows] = useState<string[][] | null>(null);
 
   // The next scanner would otherwise read the same cards at once.
   useEffect(() => {
     if (isVisible) return () => controls.setState({ cardRows: [] });
   }, [controls, isVisible]);
 
+  // An effect, so that the time to render the frame does not count as time in view.
+  useEffect(() => {
+    if (!heldRows) return;
+    const timer = setTimeout(() => {
+      if (controls.getState().cardRows === heldRows) controls.setState({ cardRows: [] });
+    }, HOLD_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [controls, heldRows]);
+
   function holdUpCard(entry: string): void {
     const cardRows = [[entry]];
     controls.setState({ cardRows });
-    setTimeout(() => {
-      if (controls.getState().cardRows === cardRows) controls.setState({ cardRows: [] });
-    }, HOLD_DURATION_MS);
+    setHeldRows(cardRows);
   }
 
   if (!isVisible) return null;

@@ -71,7 +71,7 @@ function layOutRows(cardRows: CardRows, { width, height }: Size): PlacedCard[] {
 
 /** Shows the marker on the back, or the barcode on the front, in the middle of the preview. */
 function holdUpCard(entry: string, face: CardFace, { width, height }: Size): PlacedCard {
-  const scale = (0.34 * Math.max(width, height)) / CARD_HEIGHT;
+  const scale = (0.32 * Math.max(width, height)) / CARD_HEIGHT;
   const barcodeOffset = face === 'front' ? (BARCODE.top - CARD_HEIGHT / 2) * scale : 0;
   return {
     card: getTableCard(entry),

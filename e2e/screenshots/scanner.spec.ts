@@ -95,7 +95,8 @@ for (const [name, cardRows] of Object.entries({
 test('row over the block limit', async ({ page }) => {
   await openScanner(page, 'row', { program: FULL_PROGRAM });
   await showCards(page, ...SQUARE_ROWS);
-  await getButton(page, 'Add to program').click();
+  // A click would scroll the page while the sheet slides in.
+  await getButton(page, 'Add to program').dispatchEvent('click');
   await saveScreenshot(page, 'scanner-row-limit');
 });
 
@@ -116,4 +117,10 @@ test('edited code', async ({ page }) => {
   const program = buildProgram([], { source: 'code', editedCode: 'import car\n' });
   await openScanner(page, 'card', { program });
   await saveScreenshot(page, 'scanner-locked');
+});
+
+test('dev card tray', async ({ page }) => {
+  await openScanner(page, 'card', { camera: { isTrayVisible: true } });
+  await getButton(page, 'Hold up Start').waitFor();
+  await saveScreenshot(page, 'scanner-dev-tray');
 });

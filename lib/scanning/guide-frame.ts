@@ -9,7 +9,7 @@ import {
 } from './preview-geometry';
 
 /** Of the frame's long side, which unlike the short side is the same for 4:3 and 16:9 frames. */
-const GUIDE_SIDE_RATIO = 0.42;
+const GUIDE_SIDE_RATIO = 0.39;
 const BARCODE_GUIDE = { widthRatio: 0.84, maxWidth: 440, heightPerWidth: 0.56 };
 
 /** Side of the centred square in which a marker counts, in the units of `frameSize`. */

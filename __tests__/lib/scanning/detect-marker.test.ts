@@ -19,10 +19,10 @@ describe('detectMarker', () => {
   });
 
   it.each([
-    [450, 240, 11],
-    [460, 240, null],
-    [190, 110, 11],
-    [320, 100, null],
+    [440, 240, 11],
+    [450, 240, null],
+    [200, 120, 11],
+    [320, 110, null],
   ])('agrees with the drawn guide frame about a marker at (%i, %i)', (x, y, expectedId) => {
     const frame = { ...FRAME_SIZE, rotation: 90 };
     const previewSize = { width: 390, height: 700 };
