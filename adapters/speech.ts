@@ -95,5 +95,8 @@ async function recognizePhrase(options: SpeechOptions): Promise<SpeechOutcome> {
 }
 
 export function createDeviceSpeech(): SpeechService {
-  return { getAvailability, recognizePhrase };
+  return {
+    getAvailability,
+    recognizePhrase: (options) => recognizePhrase(options).catch(() => 'failed'),
+  };
 }

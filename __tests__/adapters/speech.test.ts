@@ -107,6 +107,17 @@ describe('recognizePhrase', () => {
     expect(recognizer.start).not.toHaveBeenCalled();
   });
 
+  it('fails without rejecting when the recognizer throws', async () => {
+    const { speech, recognizer } = loadSpeechAdapter();
+    recognizer.start.mockImplementation(() => {
+      throw new Error('The recognizer is not ready.');
+    });
+    const { signal } = new AbortController();
+    expect(
+      await speech.recognizePhrase({ expectedPhrases: [], signal, onTranscript: jest.fn() }),
+    ).toBe('failed');
+  });
+
   it('reports each transcript and completes at the end event', async () => {
     const { events, emitTranscript, onTranscript, outcome } = await startRecognition();
     ['Turn', 'Turn left.', ''].forEach(emitTranscript);

@@ -35,7 +35,7 @@ export function CardTile({
         onPress={() => onOpen(card)}
         className={clsx(
           'grow items-center justify-center gap-2 rounded-3xl border-2 border-b-[6px] px-2 pb-2.5 pt-3.5 active:opacity-60',
-          isWide ? 'min-h-40' : 'min-h-[116px]',
+          isWide ? 'min-h-36' : 'min-h-[116px]',
           surface,
         )}
       >

@@ -83,7 +83,7 @@ export function LibraryScreen({ programId }: LibraryScreenProps): ReactElement {
         <IconButton
           icon={Printer}
           accessibilityLabel={t('home.printCards')}
-          onPress={() => router.push('/print')}
+          onPress={() => router.navigate('/print')}
         />
       }
       footerVariant={builderProgram ? 'bar' : 'plain'}

@@ -52,7 +52,7 @@ export function NfcScanner({ programId, onClose }: NfcScannerProps): ReactElemen
 
   function openCamera(): void {
     onClose();
-    router.push(`/program/${programId}/scan`);
+    router.navigate(`/program/${programId}/scan`);
   }
   const cameraButton = (
     <Button variant="secondary" icon={ScanLine} label={t('nfc.useCamera')} onPress={openCamera} />
@@ -84,7 +84,7 @@ export function NfcScanner({ programId, onClose }: NfcScannerProps): ReactElemen
     case 'code-locked':
       return (
         <NfcMessage {...describeScanResult(result)}>
-          <Button label={t('nfc.backToProgram')} onPress={onClose} />
+          <Button label={t('nfc.acknowledge')} onPress={onClose} />
         </NfcMessage>
       );
     case 'unknown-card':

@@ -41,6 +41,7 @@ test('a full program', async ({ page }) => {
   const program = buildProgram(Array(200).fill('beep'));
   await openApp(page, '/library', { programs: [program], settings: { lastProgramId: program.id } });
   await openCard(page, 'Light Color');
+  await saveScreenshot(page, 'library-detail-last-program');
   await getButton(page, 'Add to program').click();
   await saveScreenshot(page, 'library-block-limit');
 });

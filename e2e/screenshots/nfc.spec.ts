@@ -42,6 +42,7 @@ for (const availability of ['off', 'unsupported']) {
 test('writing a sticker', async ({ page }) => {
   await openApp(page, '/library');
   await getButton(page, /^Repeat,/).click();
+  await saveScreenshot(page, 'nfc-write-entry');
   await getButton(page, 'Write an NFC sticker').click();
   await saveScreenshot(page, 'nfc-write-waiting');
   for (const tagFault of ['locked', 'small', 'lost-during-write']) {

@@ -22,7 +22,7 @@ export const nfc = {
     message: 'Hold it flat and still against the phone.',
   },
   notAdded: '{{label}} was not added',
-  backToProgram: 'Back to my program',
+  acknowledge: 'OK',
 
   write: {
     title: 'Write an NFC sticker',
