@@ -1,6 +1,6 @@
 import { DRIVE_INTERVAL_MS, MAX_DRIVE_SPEED } from './protocol';
 
-export interface DrivePacer {
+interface DrivePacer {
   setSpeeds: (left: number, right: number) => void;
   /** Stops repeating without sending anything. */
   cancelDriving: () => void;

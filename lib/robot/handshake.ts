@@ -2,7 +2,7 @@ import type { Report } from './parse-report';
 import { HANDSHAKE_ATTEMPT_COUNT, HANDSHAKE_INTERVAL_MS } from './protocol';
 import type { WriteQueue } from './write-queue';
 
-export interface Handshake {
+interface Handshake {
   /** True if the robot echoed; false after the last attempt or `cancelHandshake`. */
   result: Promise<boolean>;
   handleReport: (report: Report) => void;

@@ -3,7 +3,7 @@ export const MAX_LINE_BYTES = 256;
 
 const LINE_FEED = 0x0a;
 
-export interface LineBuffer {
+interface LineBuffer {
   /** Returns the lines that `bytes` completes, without their terminators. */
   appendBytes: (bytes: Uint8Array) => string[];
 }

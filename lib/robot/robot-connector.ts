@@ -11,7 +11,7 @@ export type ConnectionState =
 
 export const DISCONNECTED: ConnectionState = { phase: 'disconnected' };
 
-export interface RobotConnector {
+interface RobotConnector {
   /**
    * Replaces the current connection or attempt, and resolves true if the new one is established.
    * A failure leaves `failureState`; a cancelled attempt changes nothing.

@@ -1,7 +1,7 @@
 import { mergeAdvertisements, toNearbyRobot, type NearbyRobot } from './nearby-robots';
 import type { Advertisement, RobotLink, ScanError } from './robot-link';
 
-export const SCAN_DURATION_MS = 10_000;
+const SCAN_DURATION_MS = 10_000;
 
 const SIGNAL_REFRESH_INTERVAL_MS = 1000;
 // Android refuses a sixth scan start within 30 s. The extra second absorbs clock differences.
@@ -14,7 +14,7 @@ interface ScannerListeners {
   onEnd: (result: 'finished' | ScanError) => void;
 }
 
-export interface RobotScanner {
+interface RobotScanner {
   /** Replaces any current scan with one of `SCAN_DURATION_MS`, delayed if Android would refuse. */
   startScan: () => void;
   stopScan: () => void;

@@ -1,7 +1,7 @@
 import { createRobotStore, type RobotDependencies, type RobotStore } from './robot-store';
 import { createRunStore, type RunStore } from './run-store';
 
-export interface RobotStores {
+interface RobotStores {
   robot: RobotStore;
   run: RunStore;
 }

@@ -1,7 +1,7 @@
 import type { RemoteMode } from './parse-report';
 import type { CloseReason, RunEvent } from './run-event';
 
-export const MAX_OUTPUT_LINE_COUNT = 200;
+const MAX_OUTPUT_LINE_COUNT = 200;
 
 export type RunFailure =
   /** `line` is 1-based, or null if the error belongs to no line. */
