@@ -50,7 +50,10 @@ export function CodeListing({ code, activeLine, errorLine }: CodeListingProps): 
   }
 
   return (
-    <View testID="code-listing" className="flex-1 overflow-hidden rounded-3xl bg-code">
+    <View
+      testID="code-listing"
+      className="flex-1 overflow-hidden rounded-3xl border-2 border-border bg-code"
+    >
       <ScrollView
         horizontal
         indicatorStyle="white"

@@ -15,7 +15,6 @@ export function CodeScreen({ program }: { program: Program }): ReactElement {
   return (
     <Screen
       title={t('code.title')}
-      isFullWidth
       footer={
         <Button
           variant="secondary"

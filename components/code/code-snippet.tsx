@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { Text, View } from 'react-native';
+import { View } from 'react-native';
+import { Text } from '@/components/ui/text';
 import { tokenizePython } from '@/lib/python/tokenize-python';
 import { ColoredTokens } from './colored-tokens';
 

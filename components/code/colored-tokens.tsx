@@ -14,7 +14,7 @@ const CLASS_NAME_BY_KIND: Record<TokenKind, string> = {
 /** Spans for use inside a `Text`, from which they inherit the font. */
 export function ColoredTokens({ tokens }: { tokens: readonly Token[] }): ReactElement[] {
   return tokens.map(({ kind, text }, index) => (
-    <Text key={index} className={`font-mono ${CLASS_NAME_BY_KIND[kind]}`}>
+    <Text key={index} className={CLASS_NAME_BY_KIND[kind]}>
       {text}
     </Text>
   ));

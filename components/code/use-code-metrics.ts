@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
+import { MAX_FONT_SCALE } from '@/components/ui/text';
 
 const FONT_SIZE = 14;
 const LINE_HEIGHT = 24;
@@ -16,7 +17,7 @@ export interface CodeMetrics {
  * so that row heights and column widths are known exactly.
  */
 export function useCodeMetrics(): CodeMetrics {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   return useMemo(() => {
     const fontSize = Math.round(FONT_SIZE * fontScale);
     return {

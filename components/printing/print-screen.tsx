@@ -43,6 +43,7 @@ export function PrintScreen(): ReactElement {
           variant="secondary"
           icon={Share}
           label={t('printing.share')}
+          accessibilityLabel={t('printing.shareLabel')}
           isLoading={pendingAction === 'share'}
           isDisabled={pendingAction === 'print'}
           onPress={() => startJob('share')}

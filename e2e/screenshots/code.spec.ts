@@ -38,6 +38,13 @@ test('the edited code', async ({ page }) => {
   await saveScreenshot(page, 'code-view-edited');
 });
 
+test('one line of 20 KB', async ({ page }) => {
+  const editedCode = `route = [${'20, 90, '.repeat(2500)}]\npass`;
+  const program = { ...PROGRAM, source: 'code', editedCode };
+  await openApp(page, `/program/${PROGRAM.id}/code`, { programs: [program] });
+  await saveScreenshot(page, 'code-view-long-line');
+});
+
 test('the editor', async ({ page }) => {
   await openApp(page, `/program/${PROGRAM.id}/code`, { programs: [PROGRAM] });
   await getButton(page, 'Edit code').click();
@@ -49,7 +56,8 @@ test('the editor', async ({ page }) => {
   await getButton(page, 'Close').click();
 
   const input = page.getByRole('textbox', { name: 'Python code' });
-  await input.fill(`${EDITED_CODE}print(“Done”)`);
+  await input.fill(EDITED_CODE);
+  await input.pressSequentially('print(“Done”)');
   await saveScreenshot(page, 'code-editor-repair');
 
   await getButton(page, 'Revert to blocks').click();

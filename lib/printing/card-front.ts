@@ -22,9 +22,14 @@ const PANEL_PATH = [
 const PANEL_EDGE_HEIGHT = 9;
 
 function drawIcon(cardId: string, color: string): string {
-  const shapes = getCardIcon(cardId).node.map(([tagName, { key: _key, ...attributes }]) =>
-    createElement(tagName, attributes).replaceAll('currentColor', color),
-  );
+  const shapes = getCardIcon(cardId).node.map(([tagName, attributes]) => {
+    // `key` is meant for React, and is not an SVG attribute.
+    const svgAttributes = Object.entries(attributes).filter(([name]) => name !== 'key');
+    return createElement(tagName, Object.fromEntries(svgAttributes)).replaceAll(
+      'currentColor',
+      color,
+    );
+  });
   const origin = `${CENTER_X - ICON.size / 2} ${ICON.centerY - ICON.size / 2}`;
   const attributes = {
     transform: `translate(${origin}) scale(${ICON.size / LUCIDE_VIEW_BOX_SIZE})`,

@@ -14,6 +14,7 @@ import {
 } from '@/test/code/open-editor';
 import { passAdultGate } from '@/test/gate/pass-adult-gate';
 import { advanceTime, pressButton, renderApp } from '@/test/render-app';
+import { CONNECT_DURATION_MS, REMEMBERED_CAR } from '@/test/robot/fake-cars';
 
 const GENERATED_CODE = generatePython(BLOCK_PROGRAM.blocks);
 
@@ -41,6 +42,26 @@ describe('saving', () => {
     enterCode('  print(“é”) \r\n');
     await pressButton('Save');
     expect(getProgram()).toMatchObject({ source: 'code', editedCode: '  print(“é”) \r\n' });
+  });
+
+  it('uploads the text of the editor after a restart', async () => {
+    const code = 'print("Grüße 🚗")\n';
+    const { storage, stores } = await openEditor();
+    act(() => stores.settings.getState().rememberRobot(REMEMBERED_CAR));
+    enterCode(code);
+    await pressButton('Save');
+    await advanceTime(1000);
+    screen.unmount();
+
+    const { robotLink } = await renderApp({
+      url: `/program/${BLOCK_PROGRAM.id}`,
+      services: { storage },
+    });
+    await advanceTime(CONNECT_DURATION_MS);
+    await pressButton('Run');
+    await advanceTime(500);
+
+    expect(robotLink.getLog().startedPrograms).toEqual([code]);
   });
 
   it('is disabled for unchanged generated code', async () => {

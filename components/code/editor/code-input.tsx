@@ -67,7 +67,7 @@ export function CodeInput({ draft, inputRef }: CodeInputProps): ReactElement {
   );
 
   return (
-    <View className="flex-1 overflow-hidden rounded-3xl bg-code">
+    <View className="flex-1 overflow-hidden rounded-3xl border-2 border-border bg-code">
       <ScrollView
         {...verticalHandlers}
         ref={verticalRef}
@@ -115,7 +115,7 @@ export function CodeInput({ draft, inputRef }: CodeInputProps): ReactElement {
             selection={draft.isSelectionControlled ? draft.selection : undefined}
             onChangeText={draft.setText}
             onSelectionChange={({ nativeEvent }) => draft.setSelection(nativeEvent.selection)}
-            className="flex-1 py-0 pl-1 pr-0 font-mono text-code-plain outline-none"
+            className="flex-1 py-0 pl-1 pr-0 font-mono text-code-plain"
             style={textStyle}
           />
         </ScrollView>

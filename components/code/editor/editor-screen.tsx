@@ -2,7 +2,6 @@ import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, KeyboardAvoidingView, View, type TextInput } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useStore } from 'zustand';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
@@ -24,7 +23,7 @@ import { useIsKeyboardVisible } from './use-is-keyboard-visible';
 export function EditorScreen({ program }: { program: Program }): ReactElement {
   const { t } = useTranslation();
   const { programs, toasts } = useStores();
-  const showToast = useStore(toasts, (state) => state.showToast);
+  const { showToast } = toasts.getState();
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useIsKeyboardVisible();
   const inputRef = useRef<TextInput>(null);
@@ -84,13 +83,7 @@ export function EditorScreen({ program }: { program: Program }): ReactElement {
       keyboardVerticalOffset={-insets.bottom}
       style={{ flex: 1 }}
     >
-      <Screen
-        title={t('code.editCode')}
-        actions={saveButton}
-        footer={keyRow}
-        footerVariant="bar"
-        isFullWidth
-      >
+      <Screen title={t('code.editCode')} actions={saveButton} footer={keyRow} footerVariant="bar">
         <View className="flex-1 gap-2 px-4 pb-2 pt-1">
           {!isKeyboardVisible && (
             <Banner

@@ -16,7 +16,7 @@ export const code = {
     byteCount: '{{byteCount, number}} of {{maxByteCount, number}} bytes',
     tooLarge_one: 'Too long to save. Remove {{count, number}} byte.',
     tooLarge_other: 'Too long to save. Remove {{count, number}} bytes.',
-    repairBanner: 'Python can’t read some of these quotes, dashes or spaces.',
+    repairBanner: 'Python can’t read some characters.',
     repair: 'Fix them',
     repaired: 'Swapped for plain characters',
   },

@@ -27,13 +27,14 @@ export const printing = {
   },
   paper: { label: 'Paper', a4: 'A4', letter: 'Letter' },
   print: 'Print',
-  share: 'Share PDF',
+  share: 'Share',
+  shareLabel: 'Share PDF',
   /** Keyed by `PrintNotice`. */
   notice: {
     preparing: 'Getting the cards ready…',
     submitted: 'Once they are printed, cut the cards along the marks.',
     cancelled: 'Printing was cancelled.',
     'print-failed': 'The cards could not be printed. Try again, or share the PDF.',
-    'share-failed': 'The PDF could not be shared. Free some storage and try again.',
+    'share-failed': 'The PDF could not be shared. Try again, or print it.',
   },
 } as const;
