@@ -85,3 +85,15 @@ for (const [state, overrides] of Object.entries({
     await saveScreenshot(page, `simulator-${state}`);
   });
 }
+
+test('beside the blocks in the Builder', async ({ page, viewport }) => {
+  test.skip(viewport.width < 800, 'The Builder has a side pane only from 800 dp.');
+  await openApp(page, '/program/program-1', {
+    programs: [buildProgram(['start', ...SQUARE, 'end'])],
+  });
+  await page.getByRole('tab', { name: 'Test drive' }).click();
+  await tapCell(page, { column: -1, row: 2 });
+  await getButton(page, 'Play').click();
+  await expect(page.getByRole('button', { name: /3 of 4/ })).toBeVisible();
+  await saveScreenshot(page, 'simulator-pane');
+});
