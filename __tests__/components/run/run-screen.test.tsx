@@ -31,6 +31,21 @@ describe('blocks', () => {
     expect(screen.getByText('3 of 4')).toBeOnTheScreen();
   });
 
+  it('re-renders only the two affected rows for one STEP', async () => {
+    const program = buildProgram(['start', ...Array(10).fill('beep'), 'end']);
+    const { sendReports } = await startScriptedRun(program);
+    await advanceTime(1000);
+    await sendReports('STEP 2');
+    // A row that renders again gives its element a new props object.
+    const getRowProps = () => screen.getAllByRole('listitem').map(({ props }) => props);
+    const previousProps = getRowProps();
+
+    await sendReports('STEP 3');
+
+    expect(previousProps.length).toBeGreaterThan(3);
+    expect(getRowProps().filter((props) => !previousProps.includes(props))).toHaveLength(2);
+  });
+
   it('marks the block of the failing line', async () => {
     const { sendReports } = await startScriptedRun(LOOP_PROGRAM);
 
