@@ -90,7 +90,7 @@ export function RowReview({ program, row, onScanAgain }: RowReviewProps): ReactE
       />
       {refusal && <Banner tone="error" message={refusal} />}
       <Button icon={Plus} label={t('scanner.review.add')} onPress={addRow} />
-      <View className="flex-row gap-1.5">
+      <View className="flex-row gap-3">
         <Button
           variant="secondary"
           size="regular"

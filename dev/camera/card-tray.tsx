@@ -110,7 +110,7 @@ export function CardTray({ controls }: { controls: CameraControlsStore }): React
 }
 
 const styles = StyleSheet.create({
-  tray: { position: 'absolute', left: 0, right: 0, gap: 6 },
+  tray: { position: 'absolute', zIndex: 1, left: 0, right: 0, gap: 6 },
   row: { gap: 6, paddingHorizontal: 12 },
   button: { minHeight: 40, justifyContent: 'center', borderRadius: 10, paddingHorizontal: 12 },
   label: { fontSize: 14, fontWeight: '700' },

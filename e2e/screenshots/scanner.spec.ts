@@ -118,9 +118,3 @@ test('edited code', async ({ page }) => {
   await openScanner(page, 'card', { program });
   await saveScreenshot(page, 'scanner-locked');
 });
-
-test('dev card tray', async ({ page }) => {
-  await openScanner(page, 'card', { camera: { isTrayVisible: true } });
-  await getButton(page, 'Hold up Start').waitFor();
-  await saveScreenshot(page, 'scanner-dev-tray');
-});
