@@ -13,6 +13,9 @@ import { formatBlockValue, formatCloserNote, type BlockView } from './describe-b
 
 const RING_COLORS = { active: 'primary', invalid: undefined, error: 'light-red' } as const;
 const NARROW_BLOCK_WIDTH = 275;
+// A narrow block has room for a full-size label only from this width and up to this length.
+const FULL_LABEL_MIN_WIDTH = 225;
+const FULL_LABEL_MAX_LENGTH = 14;
 const MAX_VALUE_FONT_SCALE = 1.5;
 
 interface BlockBodyProps {
@@ -30,7 +33,10 @@ export function BlockBody({ view, width, height }: BlockBodyProps): ReactElement
   const value = formatBlockValue(view);
   const closerNote = formatCloserNote(view);
   const lightColor = LIGHT_COLORS.find((color) => color === block.params.color);
-  const isNarrow = width - getIndent(depth) < NARROW_BLOCK_WIDTH;
+  const blockWidth = width - getIndent(depth);
+  const isNarrow = blockWidth < NARROW_BLOCK_WIDTH;
+  const isLabelSmall =
+    isNarrow && (blockWidth < FULL_LABEL_MIN_WIDTH || card.label.length > FULL_LABEL_MAX_LENGTH);
 
   return (
     <View style={{ width, height, paddingLeft: getIndent(depth) }}>
@@ -46,19 +52,19 @@ export function BlockBody({ view, width, height }: BlockBodyProps): ReactElement
       <View
         className={clsx(
           'flex-1 flex-row items-center pt-0.5',
-          isNarrow ? 'gap-1.5 px-2' : 'gap-2.5 pl-4 pr-2.5',
+          isNarrow ? 'gap-1.5 pl-2.5 pr-2' : 'gap-2.5 pl-4 pr-2.5',
         )}
       >
         <View>
           <CardIcon card={card} size={isNarrow ? 22 : 26} />
         </View>
         <Text
-          numberOfLines={2}
+          numberOfLines={isLabelSmall ? 3 : 2}
           adjustsFontSizeToFit
           className={clsx(
             'flex-1 font-extrabold',
             textClassName,
-            isNarrow ? 'text-[15px] leading-[18px]' : 'text-[19px] leading-[22px]',
+            isLabelSmall ? 'text-[15px] leading-4' : 'text-[19px] leading-[22px]',
           )}
         >
           {card.label}

@@ -11,7 +11,7 @@ import type { Block } from '@/lib/program/program';
 import type { ValidationError } from '@/lib/program/validate-program';
 import type { BlockEdit } from './use-block-actions';
 
-const COLLAPSED_ERROR_COUNT = 2;
+const COLLAPSED_ERROR_COUNT = 1;
 
 interface ValidationBannerProps {
   blocks: readonly Block[];

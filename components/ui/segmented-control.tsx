@@ -42,6 +42,8 @@ export function SegmentedControl<Value extends string | number>({
             )}
           >
             <Text
+              numberOfLines={option.label.includes(' ') ? 2 : 1}
+              adjustsFontSizeToFit
               maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
               className="text-center font-extrabold text-[15px] leading-5"
             >

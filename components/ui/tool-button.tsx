@@ -32,7 +32,7 @@ export function ToolButton({
       disabled={isDisabled}
       onPress={onPress}
       className={mergeClassNames(
-        'min-h-14 min-w-12 flex-1 items-center justify-center gap-0.5 rounded-2xl active:opacity-60',
+        'min-h-14 min-w-12 flex-1 items-center gap-0.5 rounded-2xl pt-1.5 active:opacity-60',
         isDisabled && 'opacity-40',
         className,
       )}

@@ -64,7 +64,6 @@ export const cardDefSchema = z.object({
 
 export type CardCategory = (typeof CARD_CATEGORIES)[number];
 export type LightColor = (typeof LIGHT_COLORS)[number];
-export type Direction = (typeof DIRECTIONS)[number];
 export type ParamOption = z.infer<typeof optionSchema>;
 export type NumberParamDef = z.infer<typeof numberParamSchema>;
 export type OptionParamDef = z.infer<typeof optionParamSchema>;

@@ -25,7 +25,7 @@ export function clampOption(param: OptionParamDef, value: ParamValue | undefined
   return param.options.find((option) => option === normalizedValue) ?? param.default;
 }
 
-export function clampParam(param: ParamDef, value: ParamValue | undefined): ParamValue {
+function clampParam(param: ParamDef, value: ParamValue | undefined): ParamValue {
   return 'options' in param ? clampOption(param, value) : clampNumber(param, value);
 }
 

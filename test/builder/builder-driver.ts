@@ -6,7 +6,7 @@ import { buildProgram, type BlockSpec } from '../block-builders';
 import { advanceTime, renderApp } from '../render-app';
 
 // Jest's window has a font scale of 2.
-export const ROW_HEIGHT = 102;
+const ROW_HEIGHT = 102;
 
 export function renderBuilder(specs: readonly BlockSpec[], overrides = {}) {
   return renderApp({ url: '/program/program-1', programs: [buildProgram(specs, overrides)] });

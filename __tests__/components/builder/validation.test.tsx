@@ -36,7 +36,7 @@ describe('validation in the Builder', () => {
   it('lists further problems on request', async () => {
     await renderBuilder(['beep', 'dash', 'horn']);
 
-    await pressButton('1 more problem');
+    await pressButton('2 more problems');
 
     expect(screen.getByText('Add an End card after block 3')).toBeOnTheScreen();
   });
