@@ -4,9 +4,9 @@ import type { Point, Quad } from './types';
 
 /** The sine of the angle between a corner's two legs. */
 const MIN_CORNER_SINE = 0.8;
-const MIN_SIDE_LENGTH = 30;
+const MIN_SIDE_LENGTH = 36;
 /** The shorter leg over the longer one. */
-const MIN_LEG_RATIO = 0.3;
+const MIN_LEG_RATIO = 0.42;
 const MIN_WHOLE_LEG_RATIO = 0.8;
 /** The length of a rounded corner over the longer leg. */
 const MAX_CORNER_GAP_RATIO = 0.35;

@@ -1,37 +1,34 @@
 import { matchCode } from './dictionary';
 import { getQuadArea } from './geometry';
 import type { MeasuredFrame } from './measure-noise';
-import {
-  getEvenLightLevels,
-  getLocalLightLevels,
-  measureQuietZone,
-  sampleCells,
-} from './read-cells';
+import { getEvenLightLevels, getLocalLightLevels, measureOutline, sampleCells } from './read-cells';
 import type { DetectedMarker, Quad } from './types';
 import { verifyCode, type CodeLimits } from './verify-code';
 
 /** Blur dims an isolated white cell, and glare lightens black ones. */
-const WHITE_THRESHOLDS = [0.5, 0.3, 0.72];
-/** A finger may cover this many of the 24 samples. */
-const MAX_QUIET_ZONE_FAULTS = 5;
+const WHITE_THRESHOLDS = [0.5, 0.3, 0.68, 0.84];
+const MIN_OUTLINE_CONTRAST = 0.04;
+/** Letters such as D and B pass for small markers, but their outline's contrast varies. */
+const MAX_LETTER_AREA = 45 * 45;
+const MIN_OUTLINE_UNIFORMITY = 0.6;
 const MIN_EVEN_LIGHT_RATIO = 0.75;
 
 const CODE_LIMITS: CodeLimits = {
-  minMeanContrast: 0.09,
+  minMeanContrast: 0.115,
   weakEdgeRatio: 0.1,
   maxWeakEdgeCount: 1,
-  maxStrayLineRatio: 0.75,
-  maxStrayCellRatio: 1.6,
+  maxStrayLineRatio: 0.95,
+  maxStrayCellRatio: 1.25,
 };
 
 /** This marker is one white square on black, which keys, letters and icons imitate. */
 const PLAIN_MARKER_ID = 17;
 const PLAIN_MARKER_MIN_AREA = 20 * 20;
 const PLAIN_MARKER_LIMITS: CodeLimits = {
-  minMeanContrast: 0.1,
-  weakEdgeRatio: 0.33,
+  minMeanContrast: 0.12,
+  weakEdgeRatio: 0.43,
   maxWeakEdgeCount: 0,
-  maxStrayLineRatio: 0.45,
+  maxStrayLineRatio: 0.5,
   maxStrayCellRatio: 0.6,
 };
 
@@ -71,9 +68,11 @@ function decodeLevels(frame: MeasuredFrame, quad: Quad, levels: number[]): Detec
 export function decodeMarker(frame: MeasuredFrame, quad: Quad): DetectedMarker | null {
   'worklet';
   const samples = sampleCells(frame, quad);
-  const { faultCount, evenness } = measureQuietZone(samples);
-  if (faultCount > MAX_QUIET_ZONE_FAULTS) return null;
+  const { lowContrast, medianContrast, lightEvenness } = measureOutline(samples);
+  if (lowContrast < MIN_OUTLINE_CONTRAST) return null;
+  const isLetterSized = getQuadArea(quad) < MAX_LETTER_AREA;
+  if (isLetterSized && lowContrast < MIN_OUTLINE_UNIFORMITY * medianContrast) return null;
   const marker = decodeLevels(frame, quad, getEvenLightLevels(samples));
-  if (marker !== null || evenness > MIN_EVEN_LIGHT_RATIO) return marker;
+  if (marker !== null || lightEvenness > MIN_EVEN_LIGHT_RATIO) return marker;
   return decodeLevels(frame, quad, getLocalLightLevels(samples));
 }

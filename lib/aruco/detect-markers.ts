@@ -5,17 +5,16 @@ import { containsPoint, getQuadCenter } from './geometry';
 import { hasCodePattern } from './has-code-pattern';
 import { measureNoise, type MeasuredFrame } from './measure-noise';
 import { refineQuad, type Candidate } from './refine-quad';
+import { chooseExtraPass, listScanRows, MAIN_PASS, type ScanPass } from './scan-passes';
 import { getScratchBuffers, type ScratchBuffers } from './scratch-buffers';
-import { FRAME_MARGIN, traceContour } from './trace-contour';
+import { traceContour } from './trace-contour';
 import type { DetectedMarker, Edge, LuminanceFrame, Point } from './types';
 import { isEdgeVisited, resetVisitedMap } from './visited-map';
 
-/** Must be a multiple of `CONTOUR_STEP`. */
-const ROW_STEP = 12;
 const MIN_FRAME_SIDE = 24;
 
 /** Work is counted in contour steps, so the same frame always gives the same result. */
-const WORK_PER_PIXEL = 10;
+const WORK_PER_PIXEL = 0.25;
 const WORK_PER_EDGE = 8;
 const WORK_PER_CONTOUR = 20;
 const WORK_PER_CANDIDATE = 60;
@@ -36,16 +35,6 @@ function isReadableFrame(frame: LuminanceFrame): boolean {
     bytesPerRow >= width &&
     data.length >= (height - 1) * bytesPerRow + width
   );
-}
-
-/** Starts in the middle, where the user aims, in case the work runs out before the last row. */
-function listScanRows(height: number): number[] {
-  'worklet';
-  const middle = ROW_STEP * Math.round(height / 2 / ROW_STEP);
-  const rows = [middle];
-  for (let offset = ROW_STEP; offset <= middle; offset += ROW_STEP)
-    rows.push(middle - offset, middle + offset);
-  return rows.filter((y) => y > 0 && y < height - FRAME_MARGIN);
 }
 
 function isOnMarker(markers: DetectedMarker[], point: Point): boolean {
@@ -75,6 +64,17 @@ function followEdge(search: Search, edge: Edge): void {
   }
 }
 
+function runPass(search: Search, pass: ScanPass): void {
+  'worklet';
+  for (const y of listScanRows(search.frame.height, pass)) {
+    for (const edge of findEdges(search.frame, y, pass.maxDarkRatio)) {
+      search.remainingWork -= WORK_PER_EDGE;
+      if (search.remainingWork <= 0) return;
+      if (!isEdgeVisited(edge, search.buffers.visitedMap)) followEdge(search, edge);
+    }
+  }
+}
+
 /** Finds every DICT_4X4_50 marker. The result depends on this frame only. */
 export function detectMarkers(frame: LuminanceFrame): DetectedMarker[] {
   'worklet';
@@ -85,14 +85,9 @@ export function detectMarkers(frame: LuminanceFrame): DetectedMarker[] {
     markers: [],
     remainingWork: WORK_PER_PIXEL * frame.width * frame.height,
   };
-  const { visitedMap } = search.buffers;
-  resetVisitedMap(frame, visitedMap);
-  for (const y of listScanRows(frame.height)) {
-    for (const edge of findEdges(search.frame, y)) {
-      search.remainingWork -= WORK_PER_EDGE;
-      if (search.remainingWork <= 0) return search.markers;
-      if (!isEdgeVisited(edge, visitedMap)) followEdge(search, edge);
-    }
-  }
+  resetVisitedMap(frame, search.buffers.visitedMap);
+  runPass(search, MAIN_PASS);
+  const extraPass = chooseExtraPass(search.markers);
+  if (extraPass !== null) runPass(search, extraPass);
   return search.markers;
 }

@@ -6,12 +6,12 @@ import type { Candidate } from './refine-quad';
 import type { Contour } from './trace-contour';
 import type { Quad } from './types';
 
-const MIN_AREA = 150;
+const MIN_AREA = 220;
 /** A light region holds a marker's outline if a dark finger joins the marker to the table. */
-const MIN_LIGHT_REGION_STEPS = 150;
-const MIN_BROKEN_CONTOUR_STEPS = 50;
+const MIN_LIGHT_REGION_STEPS = 220;
+const MIN_BROKEN_CONTOUR_STEPS = 75;
 /** The shorter side over the longer. A less square quad may be a marker cut by a shadow. */
-const MIN_SQUARE_RATIO = 0.85;
+const MIN_SQUARE_RATIO = 0.78;
 const FITTED_REACH_CELLS = 0.75;
 const COMPLETED_REACH_CELLS = 1.25;
 

@@ -3,16 +3,12 @@ import { CONTOUR_STEP, FRAME_MARGIN } from './trace-contour';
 import type { Edge } from './types';
 
 const SCAN_STEP = 4;
-/** The dark side's luminance over the light side's. Fainter edges count on a plain background. */
-const PLAIN_DARK_RATIO = 0.8;
-const TEXTURED_DARK_RATIO = 0.62;
-const DARK_RATIO_PER_TEXTURE = 1.6;
 const MIN_CONTRAST = 12;
-const MIN_CONTRAST_IN_SIGMAS = 5.5;
+const MIN_CONTRAST_IN_SIGMAS = 5;
 /** On some row through a marker, white follows black within this many pixels. */
-const MAX_DARK_RUN = 120;
+const MAX_DARK_RUN = 90;
 /** The fraction of an edge's contrast that the luminance must regain to end the dark run. */
-const MIN_RECOVERY_RATIO = 0.35;
+const MIN_RECOVERY_RATIO = 0.25;
 
 /** Follows a fall from `light` to its bottom, which under blur is several samples further on. */
 function measureEdge(frame: MeasuredFrame, darkIndex: number, light: number, rowEnd: number): Edge {
@@ -39,14 +35,11 @@ function measureEdge(frame: MeasuredFrame, darkIndex: number, light: number, row
  * Finds the light-to-dark transitions of row `y` that light soon follows again. That condition
  * drops the long outline of a card on a dark table.
  */
-export function findEdges(frame: MeasuredFrame, y: number): Edge[] {
+export function findEdges(frame: MeasuredFrame, y: number, maxDarkRatio: number): Edge[] {
   'worklet';
-  const { data, width, bytesPerRow, isNoisy, sampleNoise, textureRatio } = frame;
+  const { data, width, bytesPerRow, isNoisy, sampleNoise } = frame;
   const minContrast = Math.max(MIN_CONTRAST, MIN_CONTRAST_IN_SIGMAS * sampleNoise);
-  const darkRatio = Math.max(
-    TEXTURED_DARK_RATIO,
-    PLAIN_DARK_RATIO - DARK_RATIO_PER_TEXTURE * textureRatio,
-  );
+
   const rowEnd = y * bytesPerRow + width - FRAME_MARGIN;
   const edges: Edge[] = [];
   let pendingEdge: Edge | null = null;
@@ -58,7 +51,7 @@ export function findEdges(frame: MeasuredFrame, y: number): Edge[] {
     const value = isNoisy ? readBlockMean(data, index, bytesPerRow) : data[index]!;
     if (value > light) {
       light = value;
-      maxDark = (light * darkRatio) | 0;
+      maxDark = (light * maxDarkRatio) | 0;
       if (light - maxDark < minContrast) maxDark = (light - minContrast) | 0;
       if (pendingEdge !== null && value > recoveryLevel) {
         if (index - pendingEdge.index < MAX_DARK_RUN) edges.push(pendingEdge);

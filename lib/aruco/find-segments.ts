@@ -3,7 +3,7 @@ import { findBulge, findFarthestIndex } from './polyline';
 import type { Point } from './types';
 
 const MIN_INDEX_SPAN = 2;
-const MIN_SEGMENT_LENGTH = 12;
+const MIN_SEGMENT_LENGTH = 16;
 /** A segment may bulge by this many pixels plus this fraction of its length. */
 const BULGE_TOLERANCE = 2;
 const BULGE_TOLERANCE_RATIO = 0.03;

@@ -7,6 +7,11 @@ export function getDistance(from: Point, to: Point): number {
   return Math.sqrt(offsetX * offsetX + offsetY * offsetY);
 }
 
+export function interpolatePoints(from: Point, to: Point, fraction: number): Point {
+  'worklet';
+  return { x: from.x + fraction * (to.x - from.x), y: from.y + fraction * (to.y - from.y) };
+}
+
 export function getQuadCenter(quad: Quad): Point {
   'worklet';
   return {
@@ -45,6 +50,5 @@ export function containsPoint(quad: Quad, point: Point): boolean {
 export function intersectLines(a: Point, b: Point, c: Point, d: Point): Point {
   'worklet';
   const startSide = getTurn(c, d, a);
-  const fraction = startSide / (startSide - getTurn(c, d, b));
-  return { x: a.x + fraction * (b.x - a.x), y: a.y + fraction * (b.y - a.y) };
+  return interpolatePoints(a, b, startSide / (startSide - getTurn(c, d, b)));
 }

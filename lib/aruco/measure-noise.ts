@@ -2,12 +2,14 @@ import type { LuminanceFrame } from './types';
 
 const SAMPLES_PER_AXIS = 10;
 /** Cameras correlate the noise of adjacent pixels, so it is measured two pixels apart. */
-const NOISE_DISTANCE = 2;
-const TEXTURE_DISTANCE = 8;
-/** The upper quartile of the absolute difference of two Gaussian samples, in standard deviations. */
-const UPPER_QUARTILE_IN_SIGMAS = 1.63;
+const PAIR_DISTANCE = 2;
+/** The larger differences may cross an object's edge, so only this many of the smallest count. */
+const USED_PAIR_COUNT = 60;
+/** The mean of those differences for Gaussian noise, in standard deviations. */
+const MEAN_DIFFERENCE_IN_SIGMAS = 0.56;
 /** Noise over mean luminance, above which each sample is the mean of 2 x 2 pixels. */
 const MAX_UNSMOOTHED_NOISE_RATIO = 0.08;
+/** The noise of that mean over the noise of one pixel. */
 const SMOOTHED_NOISE_RATIO = 0.65;
 
 export interface MeasuredFrame extends LuminanceFrame {
@@ -15,8 +17,6 @@ export interface MeasuredFrame extends LuminanceFrame {
   isNoisy: boolean;
   /** Standard deviation of a sample, in luminance levels. */
   sampleNoise: number;
-  /** Standard deviation of the background's pattern, such as wood grain, over mean luminance. */
-  textureRatio: number;
 }
 
 /** Returns the mean of the 2 x 2 pixels whose top-left one is at `index`. */
@@ -26,36 +26,26 @@ export function readBlockMean(data: Uint8Array, index: number, bytesPerRow: numb
   return (data[index]! + data[index + 1]! + data[below]! + data[below + 1]!) >> 2;
 }
 
-/** A quantile ignores the few differences that cross an object's edge. */
-function estimateSigma(differences: Uint8Array): number {
-  'worklet';
-  return differences.sort()[Math.floor(0.75 * differences.length)]! / UPPER_QUARTILE_IN_SIGMAS;
-}
-
-/** Estimates sensor noise and background texture from pixel pairs on a sparse grid. */
+/** Estimates sensor noise from pixel pairs on a sparse grid. */
 export function measureNoise(frame: LuminanceFrame): MeasuredFrame {
   'worklet';
   const { data, width, height, bytesPerRow } = frame;
-  const columnStep = Math.floor((width - TEXTURE_DISTANCE) / (SAMPLES_PER_AXIS + 1));
+  const columnStep = Math.floor(width / (SAMPLES_PER_AXIS + 1));
   const rowStep = Math.floor(height / (SAMPLES_PER_AXIS + 1)) * bytesPerRow;
-  const nearDifferences = new Uint8Array(SAMPLES_PER_AXIS * SAMPLES_PER_AXIS);
-  const farDifferences = new Uint8Array(SAMPLES_PER_AXIS * SAMPLES_PER_AXIS);
+  const differences = new Uint8Array(SAMPLES_PER_AXIS * SAMPLES_PER_AXIS);
   let luminanceSum = 0;
   let count = 0;
   for (let row = 1; row <= SAMPLES_PER_AXIS; row++) {
     for (let column = 1; column <= SAMPLES_PER_AXIS; column++) {
       const index = row * rowStep + column * columnStep;
-      const value = data[index]!;
-      nearDifferences[count] = Math.abs(value - data[index + NOISE_DISTANCE]!);
-      farDifferences[count] = Math.abs(value - data[index + TEXTURE_DISTANCE]!);
-      luminanceSum += value;
-      count++;
+      differences[count++] = Math.abs(data[index]! - data[index + PAIR_DISTANCE]!);
+      luminanceSum += data[index]!;
     }
   }
-  const meanLuminance = Math.max(1, luminanceSum / count);
-  const pixelNoise = estimateSigma(nearDifferences);
-  const isNoisy = pixelNoise > MAX_UNSMOOTHED_NOISE_RATIO * meanLuminance;
+  const usedDifferences = differences.sort().subarray(0, USED_PAIR_COUNT);
+  const meanDifference = usedDifferences.reduce((sum, value) => sum + value) / USED_PAIR_COUNT;
+  const pixelNoise = meanDifference / MEAN_DIFFERENCE_IN_SIGMAS;
+  const isNoisy = pixelNoise > (MAX_UNSMOOTHED_NOISE_RATIO * luminanceSum) / count;
   const sampleNoise = isNoisy ? pixelNoise * SMOOTHED_NOISE_RATIO : pixelNoise;
-  const textureRatio = estimateSigma(farDifferences) / meanLuminance;
-  return { data, width, height, bytesPerRow, isNoisy, sampleNoise, textureRatio };
+  return { data, width, height, bytesPerRow, isNoisy, sampleNoise };
 }

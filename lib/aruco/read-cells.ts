@@ -6,7 +6,10 @@ import type { Quad } from './types';
 /** The centre of each cell, and on each side a point in the quiet zone around the marker. */
 const SAMPLE_POSITIONS = [-0.4, 0.5, 1.5, 2.5, 3.5, 4.5, 5.5, 6.4];
 const ROW_LENGTH = SAMPLE_POSITIONS.length;
-const MIN_QUIET_ZONE_RATIO = 1.12;
+/** A finger may cover this many of the 24 places around the marker. */
+const MAX_COVERED_PAIRS = 4;
+/** Added to the divisor of a relative contrast, so that noise in the dark stays small. */
+export const CONTRAST_DAMPING = 20;
 
 function toSampleIndex(row: number, column: number): number {
   return row * ROW_LENGTH + column;
@@ -54,26 +57,34 @@ export function sampleCells(frame: MeasuredFrame, quad: Quad): number[] {
   return sampleGrid(frame, quad, SAMPLE_POSITIONS);
 }
 
-interface QuietZone {
-  /** How many of its 24 samples are no lighter than the border. */
-  faultCount: number;
-  /** Its darkest sample over its lightest. */
-  evenness: number;
+interface Outline {
+  /** The relative contrast between border and quiet zone, leaving out its weakest parts. */
+  lowContrast: number;
+  medianContrast: number;
+  /** The quiet zone's darkest sample over its lightest. */
+  lightEvenness: number;
 }
 
-export function measureQuietZone(samples: number[]): QuietZone {
+export function measureOutline(samples: number[]): Outline {
   'worklet';
-  let faultCount = 0;
+  const count = BORDER_PAIRS.length;
+  const contrasts = new Float32Array(count);
   let darkest = 255;
   let lightest = 0;
-  for (let index = 0; index < BORDER_PAIRS.length; index++) {
-    const { black, white } = BORDER_PAIRS[index]!;
-    const value = samples[white]!;
-    if (value <= samples[black]! * MIN_QUIET_ZONE_RATIO) faultCount++;
-    if (value < darkest) darkest = value;
-    if (value > lightest) lightest = value;
+  for (let index = 0; index < count; index++) {
+    const pair = BORDER_PAIRS[index]!;
+    const white = samples[pair.white]!;
+    const black = samples[pair.black]!;
+    contrasts[index] = (white - black) / (white + black + CONTRAST_DAMPING);
+    if (white < darkest) darkest = white;
+    if (white > lightest) lightest = white;
   }
-  return { faultCount, evenness: darkest / lightest };
+  contrasts.sort();
+  return {
+    lowContrast: contrasts[MAX_COVERED_PAIRS]!,
+    medianContrast: contrasts[count >> 1]!,
+    lightEvenness: darkest / lightest,
+  };
 }
 
 /** Returns the 16 code cells from 0 (black) to 1 (white), assuming even light. */

@@ -8,6 +8,7 @@ import type { Point, Quad } from './types';
 /** Where the probes cross a side, as fractions of its length. */
 const PROBE_POSITIONS = [0.12, 0.27, 0.42, 0.58, 0.73, 0.88];
 const STEPS_PER_CELL = 4;
+
 const MIN_REACH_STEPS = 3;
 /** In linear light, as a fraction of the squared contrast. */
 const MIN_RISE_RATIO = 0.1;
@@ -94,6 +95,7 @@ function refineSide(
   }
   const line = fitLine(crossings, Math.max(MIN_RESIDUAL_TOLERANCE, cellSize * MAX_RESIDUAL_CELLS));
   if (line === null) return null;
+
   return {
     start: { x: start.x + normalX * line.startOffset, y: start.y + normalY * line.startOffset },
     end: { x: end.x + normalX * line.endOffset, y: end.y + normalY * line.endOffset },
@@ -109,6 +111,7 @@ function intersectSides(a: Segment, b: Segment): Point {
 export function refineQuad(frame: MeasuredFrame, candidate: Candidate): Quad | null {
   'worklet';
   const { quad } = candidate;
+
   // The sides opposite the first corner come first: in a completed corner they fail most often.
   const right = refineSide(frame, candidate, quad[1], quad[2]);
   const bottom = right && refineSide(frame, candidate, quad[2], quad[3]);

@@ -1,5 +1,5 @@
 import { GRID_SIZE } from './dictionary';
-import { readBlockMean, type MeasuredFrame } from './measure-noise';
+import type { MeasuredFrame } from './measure-noise';
 import type { Quad } from './types';
 
 /**
@@ -28,7 +28,6 @@ export function sampleGrid(
   const xPerRow = x3 - x0 + depthPerRow * x3;
   const yPerRow = y3 - y0 + depthPerRow * y3;
 
-  const rounding = isNoisy ? 0 : 0.5;
   const maxX = width - 2;
   const maxY = height - 2;
   const count = positions.length;
@@ -41,14 +40,20 @@ export function sampleGrid(
     for (let columnIndex = 0; columnIndex < count; columnIndex++) {
       const column = positions[columnIndex]!;
       const depth = rowDepth + depthPerColumn * column;
-      let x = ((rowX + xPerColumn * column) / depth + rounding) | 0;
-      let y = ((rowY + yPerColumn * column) / depth + rounding) | 0;
-      x = x < 0 ? 0 : x > maxX ? maxX : x;
-      y = y < 0 ? 0 : y > maxY ? maxY : y;
-      const index = y * bytesPerRow + x;
-      samples[rowIndex * count + columnIndex] = isNoisy
-        ? readBlockMean(data, index, bytesPerRow)
-        : data[index]!;
+      let x = (rowX + xPerColumn * column) / depth;
+      let y = (rowY + yPerColumn * column) / depth;
+      x = x > 0 ? (x < maxX ? x : maxX) : 0;
+      y = y > 0 ? (y < maxY ? y : maxY) : 0;
+      const above = (y | 0) * bytesPerRow + (x | 0);
+      const below = above + bytesPerRow;
+      // Bilinear interpolation; equal weights suppress the most noise.
+      const rightWeight = isNoisy ? 0.5 : x - (x | 0);
+      const belowWeight = isNoisy ? 0.5 : y - (y | 0);
+      const topLeft = data[above]!;
+      const bottomLeft = data[below]!;
+      const top = topLeft + rightWeight * (data[above + 1]! - topLeft);
+      const bottom = bottomLeft + rightWeight * (data[below + 1]! - bottomLeft);
+      samples[rowIndex * count + columnIndex] = (top + belowWeight * (bottom - top)) | 0;
     }
   }
   return samples;

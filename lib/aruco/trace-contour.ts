@@ -10,12 +10,14 @@ export const FRAME_MARGIN = 4;
 export const MARGIN_MARK = 255;
 /** A contour has left its object when its slope is faint at several checks in a row. */
 const STEPS_PER_SLOPE_CHECK = 4;
-const MAX_FAINT_CHECKS = 3;
+const MAX_FAINT_CHECKS = 4;
 const FAINT_SLOPE_PER_START_SLOPE = 0.3;
 const FAINT_SLOPE_PER_CONTRAST = 0.12;
-const MIN_STEP_COUNT = 32;
-const PREFERRED_POINT_COUNT = 26;
-const MAX_STEPS_PER_POINT = 6;
+/** A contour that retraces this many marks of earlier contours adds nothing new. */
+const MAX_REVISITS = 50;
+const MIN_STEP_COUNT = 36;
+const PREFERRED_POINT_COUNT = 40;
+const MAX_STEPS_PER_POINT = 8;
 
 /** The boundary of a dark region, with the dark side on the right of the direction of travel. */
 export interface Contour {
@@ -53,6 +55,7 @@ function followBoundary(
   let pixel = start;
   let step = MAX_CONTOUR_STEPS;
   let faintCount = 0;
+  let revisitCount = 0;
   for (let check = 0; check < MAX_CONTOUR_STEPS / STEPS_PER_SLOPE_CHECK; check++) {
     for (let count = 0; count < STEPS_PER_SLOPE_CHECK; count++) {
       const ahead = pixel + forward;
@@ -75,6 +78,8 @@ function followBoundary(
       step += direction;
       contourPixels[step] = pixel;
       if (outward === left) {
+        if (visitedMap[pixel] !== 0 && ++revisitCount > MAX_REVISITS)
+          return { lastStep: step, isClosed: false };
         visitedMap[pixel] = threshold;
         if (pixel === start) return { lastStep: step, isClosed: true };
       }

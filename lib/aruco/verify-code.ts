@@ -1,13 +1,16 @@
 import { GRID_SIZE, isWhiteCell } from './dictionary';
 import type { MeasuredFrame } from './measure-noise';
+import { CONTRAST_DAMPING } from './read-cells';
 import { sampleGrid } from './sample-grid';
 import type { Quad } from './types';
 
-/** A quarter of a cell to each side of the five grid lines inside the border. */
-const SAMPLE_POSITIONS = [0.75, 1.25, 1.75, 2.25, 2.75, 3.25, 3.75, 4.25, 4.75, 5.25];
+/** Samples lie this many cells to each side of the five grid lines inside the border. */
+const LINE_DISTANCE = 0.25;
+const SAMPLE_POSITIONS = [1, 2, 3, 4, 5].flatMap((line) => [
+  line - LINE_DISTANCE,
+  line + LINE_DISTANCE,
+]);
 const ROW_LENGTH = SAMPLE_POSITIONS.length;
-/** Added to the divisor of a relative contrast, so that noise in the dark stays small. */
-const CONTRAST_DAMPING = 20;
 
 /** For each sample, the index of its cell in the 6 x 6 grid. */
 const SAMPLE_CELLS = SAMPLE_POSITIONS.flatMap((row) =>
