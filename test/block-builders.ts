@@ -5,6 +5,18 @@ import type { Block, Program } from '@/lib/program/program';
 /** A card id, or a card id with the parameter values that differ from the defaults. */
 export type BlockSpec = string | [string, ParamValues];
 
+/** A valid program with one card of each category and a loop. */
+export const SQUARE_DANCE: readonly BlockSpec[] = [
+  'start',
+  'dash',
+  'repeat',
+  'forward',
+  'turn_right',
+  'end',
+  'beep',
+  'end',
+];
+
 export function buildBlocks(specs: readonly BlockSpec[], programId = 'program-1'): Block[] {
   return specs.map((spec, index) => {
     const [cardId, params] = typeof spec === 'string' ? [spec, {}] : spec;
