@@ -5,8 +5,11 @@ import type { Edge } from './types';
 const SCAN_STEP = 4;
 const MIN_CONTRAST = 12;
 const MIN_CONTRAST_IN_SIGMAS = 5;
-/** On some row through a marker, white follows black within this many pixels. */
-const MAX_DARK_RUN = 90;
+/**
+ * On some row through a marker, white follows black within three cells. This fraction of the
+ * frame's shorter side is three cells of the largest marker that fits with its quiet zone.
+ */
+const MAX_DARK_RUN_RATIO = 0.42;
 /** The fraction of an edge's contrast that the luminance must regain to end the dark run. */
 const MIN_RECOVERY_RATIO = 0.25;
 
@@ -37,9 +40,10 @@ function measureEdge(frame: MeasuredFrame, darkIndex: number, light: number, row
  */
 export function findEdges(frame: MeasuredFrame, y: number, maxDarkRatio: number): Edge[] {
   'worklet';
-  const { data, width, bytesPerRow, isNoisy, sampleNoise } = frame;
+  const { data, width, height, bytesPerRow, isNoisy, sampleNoise } = frame;
   const minContrast = Math.max(MIN_CONTRAST, MIN_CONTRAST_IN_SIGMAS * sampleNoise);
 
+  const maxDarkRun = MAX_DARK_RUN_RATIO * Math.min(width, height);
   const rowEnd = y * bytesPerRow + width - FRAME_MARGIN;
   const edges: Edge[] = [];
   let pendingEdge: Edge | null = null;
@@ -54,7 +58,7 @@ export function findEdges(frame: MeasuredFrame, y: number, maxDarkRatio: number)
       maxDark = (light * maxDarkRatio) | 0;
       if (light - maxDark < minContrast) maxDark = (light - minContrast) | 0;
       if (pendingEdge !== null && value > recoveryLevel) {
-        if (index - pendingEdge.index < MAX_DARK_RUN) edges.push(pendingEdge);
+        if (index - pendingEdge.index < maxDarkRun) edges.push(pendingEdge);
         pendingEdge = null;
       }
     } else if (value < maxDark) {

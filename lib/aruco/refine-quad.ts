@@ -12,7 +12,7 @@ const STEPS_PER_CELL = 4;
 const MIN_REACH_STEPS = 3;
 /** In linear light, as a fraction of the squared contrast. */
 const MIN_RISE_RATIO = 0.1;
-const MAX_RESIDUAL_CELLS = 0.15;
+const MAX_RESIDUAL_CELLS = 0.18;
 const MIN_RESIDUAL_TOLERANCE = 0.8;
 
 export interface Candidate {
