@@ -3,9 +3,9 @@ export const MAX_QUERY_LENGTH = 100;
 
 /** Words of a dictated sentence that say nothing about which card is meant. */
 const STOP_WORDS = new Set(
-  `a an and be can car card cards centimeters centimetres cm could degrees do find for get give i in
-  is it let like little make me my need now please robot s show some that the then this to want
-  where with would you`.split(/\s+/),
+  `a an and are be can car card cards centimeters centimetres cm could degrees do find for get give
+  how i in is it let lets like little make me my need now please robot s show some that the then
+  this to want what where with would you your`.split(/\s+/),
 );
 
 /** Applied in order. Each maps several spellings of one English sound to the same letters. */
@@ -40,6 +40,12 @@ export function splitWords(text: string): string[] {
 export function removeStopWords(words: string[]): string[] {
   const contentWords = words.filter((word) => !STOP_WORDS.has(word));
   return contentWords.length > 0 ? contentWords : words;
+}
+
+/** True for `baseWord` with -s, -ed or -ing, as in "beeps", "spinning" and "dancing". */
+export function isInflectionOf(word: string, baseWord: string): boolean {
+  const stem = baseWord.endsWith('e') ? baseWord.slice(0, -1) : baseWord;
+  return word.startsWith(stem) && /^(.?(ed|ing)|e?s)$/.test(word.slice(stem.length));
 }
 
 /** Respells `word` by its sound, so that "lites" and "lights" both become "lits". */

@@ -42,6 +42,7 @@ describe('searchCards', () => {
     ['lfet', 'Turn Left'],
     ['strat', 'Start'],
     ['lites', 'Lights'],
+    ['lite', 'Lights'],
     ['lite of', 'Lights Off'],
     ['repeet', 'Repeat'],
     ['culer', 'Light Color'],
@@ -78,6 +79,7 @@ describe('searchCards', () => {
     ['Turn the lights off!', 'Lights Off'],
     ['turn on the lights', 'Lights'],
     ['make the lights red', 'Light Color'],
+    ['turn the lights green', 'Light Color'],
     ['flash the lights', 'Blink'],
     ['stop the car', 'Brake'],
     ['Repeat for ever', 'Repeat Forever'],
@@ -85,6 +87,10 @@ describe('searchCards', () => {
     ['R.C. mode', 'RC Mode'],
     ['turn write', 'Turn Right'],
     ['weight', 'Wait'],
+    ['spinning', 'Spin'],
+    ['dancing', 'Spin'],
+    ['flashing lights', 'Blink'],
+    ["Let's go!", 'Go'],
   ])('ranks the dictated phrase "%s" as %s', (query, expectedLabel) => {
     expect(searchLabels(query)[0]).toBe(expectedLabel);
   });
@@ -98,6 +104,13 @@ describe('searchCards', () => {
 
   it.each(['banana', 'pizza', 'xyzzy', 'qwerty', 'asdfgh', 'zzzz', '???', '12345', '🚗'])(
     'finds nothing for "%s"',
+    (query) => {
+      expect(searchCards(query)).toEqual([]);
+    },
+  );
+
+  it.each(['cat', 'dog', 'sad', 'What is your name?'])(
+    'finds nothing for the unrelated "%s", which resembles an alias',
     (query) => {
       expect(searchCards(query)).toEqual([]);
     },
