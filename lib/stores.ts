@@ -1,11 +1,9 @@
-import { createGateStore, type GateStore } from './gate/gate-store';
 import { createRobotStores } from './robot/robot-stores';
 import type { Services } from './services';
 import { createDataStores, type DataStores } from './storage/data-stores';
 import { createToastStore, type ToastStore } from './toasts/toast-store';
 
-export type Stores = DataStores &
-  ReturnType<typeof createRobotStores> & { gate: GateStore; toasts: ToastStore };
+export type Stores = DataStores & ReturnType<typeof createRobotStores> & { toasts: ToastStore };
 
 export function createStores({ storage, robotLink, system }: Services): Stores {
   const toasts = createToastStore();
@@ -13,7 +11,6 @@ export function createStores({ storage, robotLink, system }: Services): Stores {
   return {
     ...dataStores,
     ...createRobotStores({ robotLink, system, settings: dataStores.settings }),
-    gate: createGateStore({ system }),
     toasts,
   };
 }

@@ -48,13 +48,13 @@ interface AdultGateProps {
  * background the question covers them again, and they stay mounted so that no typed text is lost.
  */
 export function AdultGate({ onCancel, children }: AdultGateProps): ReactElement {
-  const { hasBeenPassed, isOpen, passGate } = useGate();
+  const { hasBeenOpened, isOpen, openGate } = useGate();
   return (
     <View className="flex-1">
       <View collapsable={false} aria-hidden={!isOpen} className="flex-1">
-        {hasBeenPassed && children}
+        {hasBeenOpened && children}
       </View>
-      {!isOpen && <GateScreen onPass={passGate} onCancel={onCancel} />}
+      {!isOpen && <GateScreen onPass={openGate} onCancel={onCancel} />}
     </View>
   );
 }

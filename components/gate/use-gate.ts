@@ -1,30 +1,36 @@
 import { useEffect, useState } from 'react';
-import { useStore } from 'zustand';
-import { useStores } from '@/lib/app-context';
+import { useServices } from '@/lib/app-context';
 
 interface Gate {
-  /** True from the first correct answer until the calling component unmounts. */
-  hasBeenPassed: boolean;
-  /** Like `hasBeenPassed`, but false again after `closeGate` or a background event. */
+  /** True from the first `openGate` until the calling component unmounts. */
+  hasBeenOpened: boolean;
+  /** False again after `closeGate`, and after the app has been in the background. */
   isOpen: boolean;
-  passGate: () => void;
+  openGate: () => void;
   closeGate: () => void;
 }
 
 /** The gate of one component: an answer given to another component does not open it. */
 export function useGate(): Gate {
-  const { isOpen, openGate, closeGate } = useStore(useStores().gate);
-  const [hasBeenPassed, setHasBeenPassed] = useState(false);
+  const { system } = useServices();
+  const [isOpen, setIsOpen] = useState(false);
+  const [hasBeenOpened, setHasBeenOpened] = useState(false);
 
-  useEffect(() => closeGate, [closeGate]);
+  useEffect(
+    () =>
+      system.subscribeToAppActivity((activity) => {
+        if (activity === 'background') setIsOpen(false);
+      }),
+    [system],
+  );
 
   return {
-    hasBeenPassed,
-    isOpen: hasBeenPassed && isOpen,
-    passGate: () => {
-      setHasBeenPassed(true);
-      openGate();
+    hasBeenOpened,
+    isOpen,
+    openGate: () => {
+      setIsOpen(true);
+      setHasBeenOpened(true);
     },
-    closeGate,
+    closeGate: () => setIsOpen(false),
   };
 }

@@ -93,7 +93,7 @@ export function DeletionSheet({ scope, onClose }: DeletionSheetProps): ReactElem
       {isConfirming ? (
         <Confirmation scope={scope} onClose={closeSheet} />
       ) : (
-        <GateForm onPass={gate.passGate} />
+        <GateForm onPass={gate.openGate} />
       )}
     </Sheet>
   );
