@@ -1,5 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
@@ -38,12 +38,17 @@ export function AddControls({
   const status = useStore(programs, (state) => state.status);
   const appendCard = useAppendCard();
   const [refusal, setRefusal] = useState<Refusal | null>(null);
+  const isAddingRef = useRef(false);
   useAnnouncement(refusal?.message);
 
   async function addToProgram(programId: string): Promise<void> {
+    // The second tap of a double tap can arrive while the program is being read.
+    if (isAddingRef.current) return;
+    isAddingRef.current = true;
     const isOpened = (await programs.getState().openProgram(programId)) === 'opened';
     const result = isOpened ? appendCard(programId, card) : 'unreadable';
     if (result === 'applied') return onAdded(programId, card);
+    isAddingRef.current = false;
     const message =
       result === 'unreadable' ? t('library.unreadableProgram') : t(`common.editRefused.${result}`);
     setRefusal({ message, isNewProgramOffered: canStartProgram });

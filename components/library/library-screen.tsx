@@ -50,7 +50,7 @@ export function LibraryScreen({ programId }: LibraryScreenProps): ReactElement {
       setAddedCount((count) => count + 1);
       AccessibilityInfo.announceForAccessibility(message);
     } else {
-      const openBuilder = (): void => router.replace(`/program/${targetId}`);
+      const openBuilder = (): void => router.navigate(`/program/${targetId}`);
       toasts.getState().showToast({
         message,
         action: { label: t('library.openProgram'), onPress: openBuilder },

@@ -1,7 +1,8 @@
-import { screen } from 'expo-router/testing-library';
+import { router } from 'expo-router';
+import { act, screen } from 'expo-router/testing-library';
 import { buildProgram } from '@/test/block-builders';
 import { openCardDetail } from '@/test/library/library-queries';
-import { pressButton, renderApp } from '@/test/render-app';
+import { advanceTime, pressButton, renderApp } from '@/test/render-app';
 import { buildPrograms } from '@/test/storage/build-programs';
 
 const PROGRAM = buildProgram(['start']);
@@ -81,6 +82,26 @@ describe('adding from Home', () => {
     await addFromDetail('Horn');
     await pressButton('Open');
     expect(screen).toHavePathname(`/program/${PROGRAM.id}`);
+  });
+
+  it('keeps Home under the program when it is opened after leaving the library', async () => {
+    await renderApp();
+    await pressButton('Card Library');
+    await addFromDetail('Horn');
+    await pressButton('Back');
+    await pressButton('Open');
+    act(() => router.back());
+    expect(screen).toHavePathname('/');
+  });
+
+  it('adds one card for a double tap while the program is being read', async () => {
+    const app = await openLibrary();
+    app.storage.controls.setState({ reads: 'hang' });
+    await addFromDetail('Horn');
+    await pressButton('Add to program');
+    app.storage.controls.setState({ reads: 'succeed' });
+    await advanceTime();
+    expect(getCardIds(app)).toEqual(['start', 'horn']);
   });
 
   it('starts one new program for several cards', async () => {
