@@ -9,8 +9,11 @@ import { ProgramOptionsSheet } from './program-options-sheet';
 import { ProgramRow } from './program-row';
 import { useCurrentTime } from './use-current-time';
 
+// Both widths are at font scale 1, and grow with it.
 /** Includes a small tablet in portrait. */
 const TWO_COLUMN_MIN_WIDTH = 700;
+/** In a narrower row, the thumbnail would leave too little space for a long word. */
+const THUMBNAIL_MIN_ROW_WIDTH = 270;
 const CONTENT_STYLE = { paddingHorizontal: 10, paddingBottom: 8 };
 // FlashList would otherwise keep the rows still and add a new program above the visible area.
 const VISIBLE_CONTENT_POSITION = { disabled: true };
@@ -19,7 +22,9 @@ export function ProgramList({ items }: { items: readonly ProgramListItem[] }): R
   const { t } = useTranslation();
   const { programs } = useStores();
   const now = useCurrentTime();
-  const columnCount = useWindowDimensions().width >= TWO_COLUMN_MIN_WIDTH ? 2 : 1;
+  const { width, fontScale } = useWindowDimensions();
+  const columnCount = width >= TWO_COLUMN_MIN_WIDTH * fontScale ? 2 : 1;
+  const hasThumbnails = width / columnCount >= THUMBNAIL_MIN_ROW_WIDTH * fontScale;
   const listRef = useRef<FlashListRef<ProgramListItem>>(null);
   const [optionsProgramId, setOptionsProgramId] = useState<string | null>(null);
 
@@ -53,7 +58,14 @@ export function ProgramList({ items }: { items: readonly ProgramListItem[] }): R
             {t('home.myPrograms')}
           </Text>
         }
-        renderItem={({ item }) => <ProgramRow {...item} now={now} onShowOptions={showOptions} />}
+        renderItem={({ item }) => (
+          <ProgramRow
+            {...item}
+            now={now}
+            hasThumbnail={hasThumbnails}
+            onShowOptions={showOptions}
+          />
+        )}
       />
       <ProgramOptionsSheet
         item={items.find(({ id }) => id === optionsProgramId)}

@@ -11,12 +11,14 @@ import { useProgramActions } from './use-program-actions';
 
 type ProgramRowProps = ProgramListItem & {
   now: Date;
+  hasThumbnail: boolean;
   onShowOptions: (programId: string) => void;
 };
 
 /** Memoized, because Home stays mounted under the Builder and each edit changes one summary. */
 export const ProgramRow = memo(function ProgramRow({
   now,
+  hasThumbnail,
   onShowOptions,
   ...item
 }: ProgramRowProps): ReactElement {
@@ -34,7 +36,7 @@ export const ProgramRow = memo(function ProgramRow({
         onLongPress={showOptions}
         className="flex-1 flex-row items-center gap-3 self-stretch py-3 pl-3 active:opacity-60"
       >
-        <ProgramThumbnail item={item} />
+        {hasThumbnail && <ProgramThumbnail item={item} />}
         <View className="flex-1">
           <Text variant="label" className="font-extrabold text-xl leading-6">
             {item.name}

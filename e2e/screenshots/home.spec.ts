@@ -1,5 +1,5 @@
 import { FAKE_CARS } from '../../dev/robot/fake-robot-controls';
-import { buildProgram } from '../../test/block-builders';
+import { buildProgram, SQUARE_DANCE } from '../../test/block-builders';
 import { buildPrograms } from '../../test/storage/build-programs';
 import { getButton, openApp, saveScreenshot, test } from '../support/app';
 
@@ -12,7 +12,7 @@ const robot = {
   lastConnectedAt: getHoursAgo(1),
 };
 const programs = [
-  buildProgram(['start', 'dash', 'repeat', 'forward', 'turn_right', 'end', 'beep', 'end'], {
+  buildProgram(SQUARE_DANCE, {
     id: 'square',
     updatedAt: getHoursAgo(0.04),
   }),
