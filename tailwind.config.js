@@ -14,11 +14,14 @@ module.exports = {
   corePlugins: { fontWeight: false },
   theme: {
     colors: { transparent: 'transparent', ...themeColors, ...colors.fixed },
-    fontFamily: {
-      regular: 'Nunito_600SemiBold',
-      bold: 'Nunito_700Bold',
-      extrabold: 'Nunito_800ExtraBold',
-      mono: 'IBMPlexMono_500Medium',
+    // On native, the preset's own `extend` would override a `mono` family declared outside it.
+    extend: {
+      fontFamily: {
+        regular: 'Nunito_600SemiBold',
+        bold: 'Nunito_700Bold',
+        extrabold: 'Nunito_800ExtraBold',
+        mono: 'IBMPlexMono_500Medium',
+      },
     },
   },
 };
