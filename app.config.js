@@ -34,7 +34,9 @@ module.exports = {
   },
   web: { bundler: 'metro', output: 'single' },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
+    // The app is in English. Mirroring would swap the left and right levers and break the blocks.
+    ['expo-localization', { supportsRTL: false }],
     [
       'expo-splash-screen',
       {
