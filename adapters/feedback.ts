@@ -11,6 +11,9 @@ import type { FeedbackService, HapticName, SoundName } from '@/lib/feedback/feed
 
 const SOUND_ASSETS: Record<SoundName, number> = { beep, done, error, horn, remove, scan, snap };
 
+// iOS would otherwise deactivate the audio session after each sound, which ends a voice search.
+const PLAYER_OPTIONS = { keepAudioSessionActive: true };
+
 const HAPTICS: Record<HapticName, () => Promise<void>> = {
   selection: () => Haptics.selectionAsync(),
   impact: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium),
@@ -26,7 +29,7 @@ export function createDeviceFeedback(): FeedbackService {
       if (players.size === 0) {
         await setAudioModeAsync({ playsInSilentMode: false, interruptionMode: 'mixWithOthers' });
       }
-      const player = players.get(name) ?? createAudioPlayer(SOUND_ASSETS[name]);
+      const player = players.get(name) ?? createAudioPlayer(SOUND_ASSETS[name], PLAYER_OPTIONS);
       players.set(name, player);
       await player.seekTo(0);
       player.play();
