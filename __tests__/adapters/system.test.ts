@@ -1,5 +1,5 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { AppState } from 'react-native';
+import { AppState, Linking, Platform } from 'react-native';
 import { createDeviceSystem } from '@/adapters/system';
 
 jest.mock('expo-keep-awake', () => ({
@@ -16,6 +16,24 @@ describe('the system adapter', () => {
 
     expect(activateKeepAwakeAsync).toHaveBeenCalledWith('trundle');
     expect(deactivateKeepAwake).toHaveBeenCalledWith('trundle');
+  });
+
+  it.each([
+    ['bluetooth', 'android.settings.BLUETOOTH_SETTINGS'],
+    ['location', 'android.settings.LOCATION_SOURCE_SETTINGS'],
+  ])('opens the %s page of Settings on Android', async (page, expectedAction) => {
+    const platform = jest.replaceProperty(Platform, 'OS', 'android');
+
+    await createDeviceSystem().openSettings(page);
+    platform.restore();
+
+    expect(Linking.sendIntent).toHaveBeenLastCalledWith(expectedAction);
+  });
+
+  it("opens the app's page of Settings on iOS, whichever page is requested", async () => {
+    await createDeviceSystem().openSettings('bluetooth');
+
+    expect(Linking.openSettings).toHaveBeenCalledTimes(1);
   });
 
   it.each([

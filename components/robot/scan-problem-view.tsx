@@ -12,32 +12,35 @@ import { Button } from '@/components/ui/button';
 import { useServices, useStores } from '@/lib/app-context';
 import type { MascotExpression } from '@/lib/artwork/mascot';
 import type { ScanProblem } from '@/lib/robot/find-scan-problem';
+import type { SettingsPage } from '@/lib/system/system-service';
 import { RobotStatusScreen } from './robot-status-screen';
 
 interface ProblemPresentation {
   icon: LucideIcon;
   expression: MascotExpression;
-  actions: ('settings' | 'retry')[];
+  settingsPage?: SettingsPage;
+  canRetry?: boolean;
 }
 
 const PRESENTATIONS: Record<ScanProblem, ProblemPresentation> = {
-  off: { icon: BluetoothOff, expression: 'sleepy', actions: ['settings'] },
-  unauthorized: { icon: Lock, expression: 'worried', actions: ['settings', 'retry'] },
-  'location-off': { icon: MapPinOff, expression: 'curious', actions: ['settings', 'retry'] },
-  unsupported: { icon: BluetoothOff, expression: 'worried', actions: [] },
-  failed: { icon: TriangleAlert, expression: 'worried', actions: ['retry'] },
-  'none-found': { icon: SearchX, expression: 'curious', actions: ['retry'] },
+  off: { icon: BluetoothOff, expression: 'sleepy', settingsPage: 'bluetooth' },
+  unauthorized: { icon: Lock, expression: 'worried', settingsPage: 'app', canRetry: true },
+  'location-off': {
+    icon: MapPinOff,
+    expression: 'curious',
+    settingsPage: 'location',
+    canRetry: true,
+  },
+  unsupported: { icon: BluetoothOff, expression: 'worried' },
+  failed: { icon: TriangleAlert, expression: 'worried', canRetry: true },
+  'none-found': { icon: SearchX, expression: 'curious', canRetry: true },
 };
 
 export function ScanProblemView({ problem }: { problem: ScanProblem }): ReactElement {
   const { t } = useTranslation();
   const { system } = useServices();
   const { robot } = useStores();
-  const { icon, expression, actions } = PRESENTATIONS[problem];
-  const buttons = {
-    settings: { label: t('common.openSettings'), icon: Settings, onPress: system.openSettings },
-    retry: { label: t('common.tryAgain'), icon: RefreshCw, onPress: robot.getState().startScan },
-  };
+  const { icon, expression, settingsPage, canRetry } = PRESENTATIONS[problem];
 
   return (
     <RobotStatusScreen
@@ -45,14 +48,25 @@ export function ScanProblemView({ problem }: { problem: ScanProblem }): ReactEle
       message={t(`robot.problem.${problem}.message`)}
       icon={icon}
       expression={expression}
-      footer={actions.map((action, index) => (
-        <Button
-          key={action}
-          {...buttons[action]}
-          variant={index === 0 ? 'primary' : 'secondary'}
-          onPress={() => void buttons[action].onPress()}
-        />
-      ))}
+      footer={
+        <>
+          {settingsPage && (
+            <Button
+              label={t('common.openSettings')}
+              icon={Settings}
+              onPress={() => void system.openSettings(settingsPage)}
+            />
+          )}
+          {canRetry && (
+            <Button
+              label={t('common.tryAgain')}
+              icon={RefreshCw}
+              variant={settingsPage ? 'secondary' : 'primary'}
+              onPress={() => void robot.getState().startScan()}
+            />
+          )}
+        </>
+      }
     />
   );
 }

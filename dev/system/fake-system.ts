@@ -1,10 +1,11 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { AppActivity, SystemService } from '@/lib/system/system-service';
+import type { AppActivity, SettingsPage, SystemService } from '@/lib/system/system-service';
 
 interface SystemControls {
   activity: AppActivity;
   isKeptAwake: boolean;
   settingsOpenCount: number;
+  lastSettingsPage: SettingsPage | null;
 }
 
 export type FakeSystem = SystemService & { controls: StoreApi<SystemControls> };
@@ -14,12 +15,16 @@ export function createFakeSystem(): FakeSystem {
     activity: 'active',
     isKeptAwake: false,
     settingsOpenCount: 0,
+    lastSettingsPage: null,
   }));
 
   return {
     controls,
-    openSettings() {
-      controls.setState((state) => ({ settingsOpenCount: state.settingsOpenCount + 1 }));
+    openSettings(page = 'app') {
+      controls.setState((state) => ({
+        settingsOpenCount: state.settingsOpenCount + 1,
+        lastSettingsPage: page,
+      }));
       return Promise.resolve();
     },
     setKeepAwake(isKeptAwake) {
