@@ -1,4 +1,4 @@
-import { router, useNavigation } from 'expo-router';
+import { router } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { useStores } from '@/lib/app-context';
@@ -30,10 +30,12 @@ function useScanLifecycle(): void {
   }, [robot]);
 }
 
-/** `runProgramId` names an open program that runs as soon as the user has picked a robot. */
+/**
+ * `runProgramId` names an open program to offer Run for. Picking a robot never starts it, so that
+ * the user first sees which car flashes and beeps.
+ */
 export function ConnectScreen({ runProgramId }: { runProgramId?: string }): ReactElement {
   const { robot, run, programs } = useStores();
-  const navigation = useNavigation();
   const playFeedback = useFeedback();
   const connection = useStore(robot, (state) => state.connection);
   const problem = useStore(robot, findScanProblem);
@@ -43,16 +45,14 @@ export function ConnectScreen({ runProgramId }: { runProgramId?: string }): Reac
   useScanLifecycle();
 
   function runProgram(program: Program): void {
-    run.getState().startRun(program);
-    router.replace(`/program/${program.id}/run`);
+    // Replacing the screen again after a second tap would close Run and stop the car.
+    const isSecondTap = run.getState().startRun(program) === 'already-running';
+    if (!isSecondTap) router.replace(`/program/${program.id}/run`);
   }
 
   async function connectRobot(identity: RobotIdentity): Promise<void> {
     const isConnected = await robot.getState().connectRobot(identity);
-    // The attempt continues after the user goes back, but must not start the car then.
-    if (!isConnected || !navigation.isFocused()) return;
-    playFeedback({ haptic: 'success' });
-    if (waitingProgram) runProgram(waitingProgram);
+    if (isConnected) playFeedback({ haptic: 'success' });
   }
 
   if (problem) return <ScanProblemView problem={problem} />;
@@ -65,10 +65,5 @@ export function ConnectScreen({ runProgramId }: { runProgramId?: string }): Reac
       />
     );
   }
-  return (
-    <RobotListView
-      programName={waitingProgram?.name}
-      onPick={(identity) => void connectRobot(identity)}
-    />
-  );
+  return <RobotListView onPick={(identity) => void connectRobot(identity)} />;
 }

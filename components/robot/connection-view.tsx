@@ -34,6 +34,11 @@ export function ConnectionView({ connection, onRetry, onRun }: ConnectionViewPro
   const { startScan, identifyRobot } = useStores().robot.getState();
   const { phase, robot } = connection;
 
+  const isReadyToRun = phase === 'connected' && onRun !== undefined;
+  const message = isReadyToRun
+    ? t('robot.connected.runMessage')
+    : t(`robot.${phase}.message`, { name: robot.name });
+
   const mainButtons = {
     connecting: null,
     connected: onRun ? (
@@ -62,7 +67,7 @@ export function ConnectionView({ connection, onRetry, onRun }: ConnectionViewPro
     <RobotStatusScreen
       {...PICTURES[phase]}
       title={t(`robot.${phase}.title`, { name: robot.name })}
-      message={t(`robot.${phase}.message`, { name: robot.name })}
+      message={message}
       footer={
         <>
           {mainButtons[phase]}

@@ -12,62 +12,75 @@ import type { RobotIdentity } from '@/lib/robot/nearby-robots';
 import { RobotRow } from './robot-row';
 import { SearchPulse } from './search-pulse';
 
+const MAX_PULSE_SIZE = 280;
+const HEADER_PULSE_SIZE = 72;
+
+function EmptyListView(): ReactElement {
+  const { t } = useTranslation();
+  const pulseSize = Math.min(MAX_PULSE_SIZE, useWindowDimensions().height * 0.36);
+
+  return (
+    <ScrollView contentContainerClassName="grow items-center justify-center gap-2 px-6 pb-20 pt-4">
+      <SearchPulse size={pulseSize} isActive />
+      <Text variant="title" className="text-center">
+        {t('robot.searching')}
+      </Text>
+      <Text className="text-center text-lg leading-6 text-muted-foreground">
+        {t('robot.searchingHint')}
+      </Text>
+    </ScrollView>
+  );
+}
+
 interface RobotListViewProps {
-  /** The name of the program that starts once a robot is connected. */
-  programName?: string;
   onPick: (robot: RobotIdentity) => void;
 }
 
-export function RobotListView({ programName, onPick }: RobotListViewProps): ReactElement {
+export function RobotListView({ onPick }: RobotListViewProps): ReactElement {
   const { t } = useTranslation();
   const { robot, settings } = useStores();
   const nearbyRobots = useStore(robot, (state) => state.nearbyRobots);
   const isScanning = useStore(robot, (state) => state.scanPhase !== 'finished');
   const rememberedId = useStore(settings, (state) => state.robot?.deviceId);
-  const pulseSize = Math.min(200, useWindowDimensions().height * 0.22);
 
   const foundText = t('robot.found', { count: nearbyRobots.length });
-  const pickHint = programName ? t('robot.pickToRunHint', { programName }) : t('robot.pickHint');
   const isEmpty = nearbyRobots.length === 0;
   useAnnouncement(isEmpty ? null : foundText);
 
-  const searchButton = (
-    <Button
-      label={t('robot.searchAgain')}
-      icon={RefreshCw}
-      variant="secondary"
-      onPress={() => void robot.getState().startScan()}
-    />
+  // The header keeps its text when the scan ends, so that no row moves under a finger.
+  const list = (
+    <ScrollView contentContainerClassName="gap-2.5 px-4 pb-4">
+      <View className="flex-row items-center gap-3">
+        <SearchPulse size={HEADER_PULSE_SIZE} isActive={isScanning} />
+        <View className="flex-1">
+          <Text variant="heading">{foundText}</Text>
+          <Text className="text-muted-foreground">{t('robot.pickHint')}</Text>
+        </View>
+      </View>
+      {nearbyRobots.map((nearbyRobot) => (
+        <RobotRow
+          key={nearbyRobot.deviceId}
+          robot={nearbyRobot}
+          isRemembered={nearbyRobot.deviceId === rememberedId}
+          onPress={() => onPick(nearbyRobot)}
+        />
+      ))}
+      {isScanning ? (
+        <Text className="py-3 text-center font-bold text-muted-foreground">
+          {t('robot.searchingForMore')}
+        </Text>
+      ) : (
+        <Button
+          label={t('robot.searchAgain')}
+          icon={RefreshCw}
+          variant="secondary"
+          size="regular"
+          className="mt-1 self-center"
+          onPress={() => void robot.getState().startScan()}
+        />
+      )}
+    </ScrollView>
   );
 
-  return (
-    <Screen title={t('robot.title')} footer={!isScanning && searchButton}>
-      <ScrollView contentContainerClassName="gap-3 px-4 pb-4">
-        <View className="mb-1 items-center gap-1">
-          <SearchPulse size={pulseSize} isActive={isScanning} />
-          <Text variant="title" className="text-center">
-            {isScanning ? t('robot.searching') : foundText}
-          </Text>
-          <Text className="text-center text-lg leading-6 text-muted-foreground">
-            {isEmpty ? t('robot.searchingHint') : pickHint}
-          </Text>
-        </View>
-        {isEmpty && (
-          <View className="min-h-[84px] items-center justify-center rounded-3xl border-2 border-dashed border-canvas-dot p-3">
-            <Text className="text-center font-bold text-muted-foreground">
-              {t('robot.emptyList')}
-            </Text>
-          </View>
-        )}
-        {nearbyRobots.map((nearbyRobot) => (
-          <RobotRow
-            key={nearbyRobot.deviceId}
-            robot={nearbyRobot}
-            isRemembered={nearbyRobot.deviceId === rememberedId}
-            onPress={() => onPick(nearbyRobot)}
-          />
-        ))}
-      </ScrollView>
-    </Screen>
-  );
+  return <Screen title={t('robot.title')}>{isEmpty ? <EmptyListView /> : list}</Screen>;
 }

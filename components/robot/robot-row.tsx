@@ -47,12 +47,12 @@ export function RobotRow({ robot, isRemembered, onPress }: RobotRowProps): React
     >
       <Panel
         className={mergeClassNames(
-          'flex-row items-center gap-3 py-3 pl-3 pr-5',
+          'flex-row items-center gap-3 py-2 pl-2.5 pr-5',
           isRemembered && 'border-primary',
         )}
       >
-        <View className="h-14 w-14 items-center justify-center rounded-2xl bg-primary-soft">
-          <Mascot size={44} />
+        <View className="h-12 w-12 items-center justify-center rounded-2xl bg-primary-soft">
+          <Mascot size={40} />
         </View>
         <View className="flex-1">
           <Text variant="label" className="font-extrabold">

@@ -14,6 +14,7 @@ import { useThemeColors } from '@/components/ui/use-theme-colors';
 const PULSE_DURATION_MS = 2400;
 const RING_PHASES = [0, 1 / 3, 2 / 3];
 const CORE_SCALE = 0.6;
+const IDLE_CORE_SCALE = 0.85;
 
 function PulseRing({ clock, phase }: { clock: SharedValue<number>; phase: number }): ReactElement {
   const colors = useThemeColors();
@@ -24,14 +25,14 @@ function PulseRing({ clock, phase }: { clock: SharedValue<number>; phase: number
       transform: [{ scale: CORE_SCALE + (1 - CORE_SCALE) * progress }],
     };
   });
-  const ringStyle = { borderRadius: 999, borderWidth: 4, borderColor: colors.primary };
+  const ringStyle = { borderRadius: 999, borderWidth: 3, borderColor: colors.primary };
   return <Animated.View style={[StyleSheet.absoluteFill, ringStyle, animatedStyle]} />;
 }
 
 /** The mascot inside expanding rings. With reduced motion the rings stand still. */
 export function SearchPulse({ size, isActive }: { size: number; isActive: boolean }): ReactElement {
   const clock = useSharedValue(0);
-  const coreSize = size * CORE_SCALE;
+  const coreSize = isActive ? size * CORE_SCALE : size * IDLE_CORE_SCALE;
 
   useEffect(() => {
     const timing = withTiming(1, { duration: PULSE_DURATION_MS, easing: Easing.linear });

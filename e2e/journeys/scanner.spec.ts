@@ -16,6 +16,8 @@ async function expectRunToFinish(page: Page) {
   await getButton(page, 'Run').click();
   await getButton(page, 'Connect a robot').click();
   await page.getByRole('button', { name: FAKE_CARS[0].name }).click();
+  await expect(page.getByRole('heading', { name: /^Connected to/ })).toBeVisible();
+  await getButton(page, 'Run').click();
   await expect(page.getByRole('listitem', { name: /running now/ })).toBeVisible();
   await expect(page.getByRole('heading', { name: 'Done' }).first()).toBeVisible();
 }

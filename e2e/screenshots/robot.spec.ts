@@ -1,18 +1,9 @@
 import type { Page } from '@playwright/test';
-import { buildProgram } from '../../test/block-builders';
+import { buildProgram, SQUARE_DANCE } from '../../test/block-builders';
 import { REMEMBERED_CAR } from '../../test/robot/fake-cars';
 import { expect, getButton, openApp, saveScreenshot, test } from '../support/app';
 
-const SQUARE = buildProgram([
-  'start',
-  'dash',
-  'repeat',
-  'forward',
-  'turn_right',
-  'end',
-  'beep',
-  'end',
-]);
+const SQUARE = buildProgram(SQUARE_DANCE);
 const EDITED = buildProgram([], {
   source: 'code',
   editedCode: [
@@ -57,7 +48,8 @@ test('finding and connecting', async ({ page }) => {
   });
   await captureState(page, 'Looking for robots…', 'connect-scanning');
   await setControls(page, { carCount: 7 });
-  await captureState(page, 'Looking for robots…', 'connect-list-scanning');
+  await captureState(page, '7 robots found', 'connect-list-scanning');
+  await getButton(page, 'Search again').scrollIntoViewIfNeeded();
   await captureState(page, '7 robots found', 'connect-list');
   await setControls(page, { isPoweredOn: false });
   await getButton(page, /^Trundle 7F3A/).click();
@@ -140,4 +132,7 @@ test('Run with no robot', async ({ page }) => {
   await openApp(page, `/program/${SQUARE.id}`, { programs: [SQUARE] });
   await getButton(page, 'Run').click();
   await captureState(page, 'No robot is connected', 'run-no-robot');
+  await getButton(page, 'Connect a robot').click();
+  await getButton(page, /^Trundle 7F3A/).click();
+  await captureState(page, /^Connected/, 'connect-ready-to-run');
 });

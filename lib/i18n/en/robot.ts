@@ -14,8 +14,7 @@ export const robot = {
   found_one: '{{count}} robot found',
   found_other: '{{count}} robots found',
   pickHint: 'Tap yours in the list.',
-  pickToRunHint: 'Put your robot on the floor, then tap its name to run “{{programName}}”.',
-  emptyList: 'Your robot will show up here',
+  searchingForMore: 'Looking for more…',
   searchAgain: 'Search again',
   lastUsed: 'Last used',
   signal: { strong: 'Strong signal', good: 'Good signal', weak: 'Weak signal' },
@@ -23,6 +22,7 @@ export const robot = {
   connected: {
     title: 'Connected to {{name}}',
     message: 'Not sure it is yours? Make it flash and beep to find out.',
+    runMessage: 'Did your robot flash and beep? Put it on the floor and tap Run.',
   },
   failed: {
     title: 'Could not connect',
