@@ -13,10 +13,11 @@ from protocol import format_error
 from reporter import Reporter
 from run import Run
 from signals import Signals
-from statements import NestingError, split_statements
+from statements import SourceError, split_statements
 
 PROGRAM_FILE_NAME = "<program>"
 TRACEBACK_LINE_PREFIX = f'  File "{PROGRAM_FILE_NAME}", line '
+TIME_MODULE_NAMES = ("time", "utime")
 
 
 def execute_run(board: Board, run: Run) -> None:
@@ -24,10 +25,16 @@ def execute_run(board: Board, run: Run) -> None:
     drivetrain = Drivetrain(board, run)
     reporter = Reporter(board, run, drivetrain)
     hooks = Hooks(run, reporter)
-    namespace = {"__name__": "__main__", "print": reporter.print_values, HOOKS_NAME: hooks}
+    namespace = {
+        "__name__": "__main__",
+        "input": _refuse_input,
+        "print": reporter.print_values,
+        HOOKS_NAME: hooks,
+    }
     error: BaseException | None = None
     try:
         _bind_car_module(drivetrain, Signals(Outputs(board, run), drivetrain), reporter)
+        _bind_time_module(drivetrain)
         _execute_source(run, namespace)
     except SystemExit:
         pass
@@ -39,6 +46,7 @@ def execute_run(board: Board, run: Run) -> None:
         error = exception
 
     stop_motors_and_buzzer(board)
+    _unbind_time_module()
     if run.is_stopped():
         return
     reporter.flush_output()
@@ -55,6 +63,26 @@ def _bind_car_module(drivetrain: Drivetrain, signals: Signals, reporter: Reporte
     import car
 
     car.bind_run(drivetrain, signals, reporter)
+
+
+def _bind_time_module(drivetrain: Drivetrain) -> None:
+    """The firmware's own modules are imported already, so they keep MicroPython's `time`."""
+    import program_time
+
+    program_time.bind_run(drivetrain)
+    for name in TIME_MODULE_NAMES:
+        sys.modules[name] = program_time
+
+
+def _unbind_time_module() -> None:
+    sys.modules.pop("program_time", None)
+    for name in TIME_MODULE_NAMES:
+        sys.modules.pop(name, None)
+
+
+def _refuse_input(_prompt: object = "") -> str:
+    """Replaces `input`, which would wait for the USB console until the board is reset."""
+    raise OSError("input() is not available, because the car has no keyboard")
 
 
 def _execute_source(run: Run, namespace: dict[str, object]) -> None:
@@ -77,7 +105,7 @@ def _prepare_source(run: Run) -> bytes:
 
 def _get_error_line(error: BaseException) -> int:
     """Returns the program's innermost line in the traceback of `error`, or 0."""
-    if isinstance(error, NestingError):
+    if isinstance(error, SourceError):
         return error.line_number
     traceback = io.StringIO()
     sys.print_exception(error, traceback)  # type: ignore[attr-defined]
@@ -91,5 +119,7 @@ def _get_error_line(error: BaseException) -> int:
 
 
 def _describe_error(error: BaseException) -> str:
+    if isinstance(error, SourceError):
+        return error.description
     name, message = type(error).__name__, str(error)
     return f"{name}: {message}" if message else name

@@ -1,4 +1,4 @@
-"""The calls that `instrumentation` inserts. A `step` of None means a line with no marker."""
+"""The calls that `instrumentation` inserts. `marker` is None for an unmarked line."""
 
 from reporter import Reporter
 from run import Run
@@ -6,6 +6,8 @@ from run import Run
 TYPE_CHECKING = False
 if TYPE_CHECKING:
     from collections.abc import Iterable, Iterator
+
+    from instrumentation import Marker
 
 
 class Hooks:
@@ -17,24 +19,24 @@ class Hooks:
         # The last body line of each `while` whose condition has not returned, by header line.
         self._open_conditions: dict[int, int] = {}
 
-    def enter_step(self, step: int | None) -> bool:
-        if step is None:
+    def enter_step(self, marker: Marker | None) -> bool:
+        if marker is None:
             self._run.raise_if_stopped()
         else:
-            self._reporter.report_step(step)
+            self._reporter.report_step(marker)
         return True
 
-    def iterate_items(self, step: int | None, items: Iterable[object]) -> Iterator[object]:
+    def iterate_items(self, marker: Marker | None, items: Iterable[object]) -> Iterator[object]:
         for iteration, item in enumerate(items, 1):
-            if step is None:
+            if marker is None:
                 self._run.raise_if_stopped()
             else:
-                self._reporter.report_iteration(step, iteration)
+                self._reporter.report_iteration(marker, iteration)
             yield item
 
-    def enter_condition(self, step: int | None, header_line: int, body_last_line: int) -> bool:
+    def enter_condition(self, marker: Marker | None, header_line: int, body_last_line: int) -> bool:
         self._open_conditions[header_line] = body_last_line
-        return self.enter_step(step)
+        return self.enter_step(marker)
 
     def exit_condition(self, header_line: int, value: object) -> object:
         self._open_conditions.pop(header_line, None)

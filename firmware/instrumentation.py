@@ -7,6 +7,11 @@ import re
 
 from statements import Statement
 
+TYPE_CHECKING = False
+if TYPE_CHECKING:
+    # A step number, and its line number if another line has the same marker.
+    Marker = tuple[int, int | None]
+
 HOOKS_NAME = "_trundle"
 
 STEP_MARKER_PATTERN = re.compile(rb"#\s*step (\d+)\s*$")
@@ -21,8 +26,10 @@ def instrument_source(source: bytes, statements: list[Statement]) -> bytes:
     """`source` must compile, and `statements` is the result of `split_statements(source)`."""
     parts = []
     copied_offset = 0
+    repeated_steps = _find_repeated_steps(source)
     for index, statement in enumerate(statements):
-        for start, end, text in _get_edits(statements, index):
+        marker = _get_marker(statement, repeated_steps)
+        for start, end, text in _get_edits(statements, index, marker):
             parts.append(source[copied_offset : statement.offset + start])
             parts.append(text.encode())
             copied_offset = statement.offset + end
@@ -30,26 +37,27 @@ def instrument_source(source: bytes, statements: list[Statement]) -> bytes:
     return b"".join(parts)
 
 
-def _get_edits(statements: list[Statement], index: int) -> list[tuple[int, int, str]]:
+def _get_edits(
+    statements: list[Statement], index: int, marker: Marker | None
+) -> list[tuple[int, int, str]]:
     """Returns (start, end, replacement) triples, with offsets relative to the statement."""
     statement = statements[index]
     keyword = _get_keyword(statement)
-    step = _get_step(statement)
 
     if keyword == b"while":
         line_range = f"{statement.first_line}, {_get_body_last_line(statements, index)}"
         prefix = (
-            f" {HOOKS_NAME}.enter_condition({step}, {line_range})"
+            f" {HOOKS_NAME}.enter_condition({marker}, {line_range})"
             f" and {HOOKS_NAME}.exit_condition({statement.first_line}, ("
         )
         return _wrap_expression(statement, len(keyword), prefix, "))")
     if keyword == b"for":
-        prefix = f" {HOOKS_NAME}.iterate_items({step}, ("
+        prefix = f" {HOOKS_NAME}.iterate_items({marker}, ("
         return _wrap_expression(statement, _find_iterable_offset(statement), prefix, "))")
-    if step is None or keyword in UNHOOKED_KEYWORDS:
+    if marker is None or keyword in UNHOOKED_KEYWORDS:
         return []
 
-    call = f"{HOOKS_NAME}.enter_step({step})"
+    call = f"{HOOKS_NAME}.enter_step({marker})"
     if keyword in (b"if", b"elif"):
         return _wrap_expression(statement, len(keyword), f" {call} and (", ")")
     if keyword == b"else":
@@ -62,10 +70,30 @@ def _get_keyword(statement: Statement) -> bytes:
     return match.group(0) if match else b""
 
 
-def _get_step(statement: Statement) -> int | None:
-    match = STEP_MARKER_PATTERN.search(statement.comment)
-    is_single_line = statement.first_line == statement.last_line
-    return int(match.group(1)) if match and is_single_line else None
+def _parse_step(text: bytes) -> int | None:
+    match = STEP_MARKER_PATTERN.search(text)
+    return int(match.group(1)) if match else None
+
+
+def _find_repeated_steps(source: bytes) -> set[int]:
+    """Reads physical lines as the app does, so a commented-out copy of a marker counts too."""
+    seen_steps = set()
+    repeated_steps = set()
+    for line in source.split(b"\n"):
+        step = _parse_step(line)
+        if step is None:
+            continue
+        if step in seen_steps:
+            repeated_steps.add(step)
+        seen_steps.add(step)
+    return repeated_steps
+
+
+def _get_marker(statement: Statement, repeated_steps: set[int]) -> Marker | None:
+    step = _parse_step(statement.comment)
+    if step is None or statement.first_line != statement.last_line:
+        return None
+    return step, (statement.first_line if step in repeated_steps else None)
 
 
 def _get_body_last_line(statements: list[Statement], index: int) -> int:

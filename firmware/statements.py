@@ -19,11 +19,18 @@ QUOTES = tuple(b"\"'")
 OPENING_BRACKETS = tuple(b"([{")
 CLOSING_BRACKETS = tuple(b")]}")
 
+NESTING_ERROR = f"NestingError: nesting is deeper than {MAX_NESTING_DEPTH} levels"
+UNCLOSED_ERROR = "SyntaxError: a bracket or a quote is never closed"
+UNINDENT_ERROR = "IndentationError: the indentation matches no outer level"
 
-class NestingError(Exception):
-    def __init__(self, line_number: int) -> None:
-        super().__init__(f"nesting is deeper than {MAX_NESTING_DEPTH} levels")
+
+class SourceError(Exception):
+    """A mistake at which MicroPython's compiler would crash, or would name another line."""
+
+    def __init__(self, line_number: int, description: str) -> None:
+        super().__init__(description)
         self.line_number = line_number
+        self.description = description
 
 
 class Statement:
@@ -44,7 +51,7 @@ class Statement:
 
 
 def split_statements(source: bytes) -> list[Statement]:
-    """`source` has LF line endings. Raises NestingError for too deep indentation or brackets."""
+    """`source` has LF line endings. Raises SourceError for bad indentation or brackets."""
     statements = []
     open_indents = [0]
     offset = 0
@@ -61,10 +68,19 @@ def split_statements(source: bytes) -> list[Statement]:
         line_number = statement.last_line + 1
         if statement.outline:
             statements.append(statement)
-            open_indents = [outer for outer in open_indents if outer < indent] + [indent]
-            if len(open_indents) - 1 > MAX_NESTING_DEPTH:
-                raise NestingError(statement.first_line)
+            open_indents = _apply_indent(open_indents, statement)
     return statements
+
+
+def _apply_indent(open_indents: list[int], statement: Statement) -> list[int]:
+    """Returns the indents of the blocks that are open at `statement`, outermost first."""
+    indent = statement.indent
+    if indent < open_indents[-1] and indent not in open_indents:
+        raise SourceError(statement.first_line, UNINDENT_ERROR)
+    outer_indents = [outer for outer in open_indents if outer < indent]
+    if len(outer_indents) > MAX_NESTING_DEPTH:
+        raise SourceError(statement.first_line, NESTING_ERROR)
+    return outer_indents + [indent]
 
 
 def _scan_statement(source: bytes, statement: Statement) -> int:
@@ -92,13 +108,15 @@ def _scan_statement(source: bytes, statement: Statement) -> int:
         elif byte in OPENING_BRACKETS:
             bracket_depth += 1
             if bracket_depth > MAX_NESTING_DEPTH:
-                raise NestingError(statement.first_line)
+                raise SourceError(statement.first_line, NESTING_ERROR)
         elif byte in CLOSING_BRACKETS:
             bracket_depth = max(0, bracket_depth - 1)
             byte = MASK
         while offset < end_offset:
             outline.append(MASK if bracket_depth > 0 else byte)
             offset += 1
+    if bracket_depth > 0:
+        raise SourceError(statement.first_line, UNCLOSED_ERROR)
     statement.outline = bytes(outline).rstrip()
     return offset
 

@@ -15,9 +15,12 @@ describe('errors', () => {
   it.each([
     ['a syntax error', ['x = 1  # step 1', 'if x  # step 2', '    pass'], 'ERR 2 SyntaxError'],
     ['bad indentation', ['x = 1', '  y = 2  # step 2'], 'ERR 2 IndentationError'],
+    ['a bad unindent', ['if 1:', '    x = 1', '', '   y = 2'], 'ERR 4 IndentationError'],
+    ['an unclosed bracket', ['x = 1', 'print(x  # step 2', '', 'y = 2'], 'ERR 2 SyntaxError'],
+    ['an unclosed bracket at the end', ['x = 1', 'print(x'], 'ERR 2 SyntaxError'],
     ['an unclosed string', ['x = 1', 'print("a)', 'y = 2'], 'ERR 2 SyntaxError'],
     ['curly quotes', ['x = 1', 'print(“a b”)'], 'ERR 2 SyntaxError'],
-    ['a misspelt function', ['import car', '', 'car.fly()  # step 1'], 'ERR 3 AttributeError'],
+    ['a misspelled function', ['import car', '', 'car.fly()  # step 1'], 'ERR 3 AttributeError'],
     ['an error in a function', ['def f():', '    1 / 0', '', 'f()'], 'ERR 2 ZeroDivisionError'],
     ['an error in an `if`', ['x = 1', 'if y > 1:  # step 2', '    pass'], 'ERR 2 NameError'],
     ['a bad iterable', ['x = 1', 'for y in x:  # step 2', '    x = 2'], 'ERR 2 TypeError'],
@@ -27,6 +30,8 @@ describe('errors', () => {
     ['an error after CRLF', ['x = 1\r', 'y = 2  # step 2\r', 'z()\r', ''], 'ERR 3 NameError'],
     ['endless recursion', ['def f():', '    f()', 'f()'], 'ERR 2 RuntimeError'],
     ['a lack of memory', ['x = 1', 'x = bytearray(10 ** 9)'], 'ERR 2 MemoryError'],
+    ['`input`', ['x = 1', 'name = input("Name? ")'], 'ERR 2 OSError: input() is not available'],
+    ['a bad sleep', ['import time', 'time.sleep("1")'], 'ERR 2 ValueError: seconds must be'],
     ['KeyboardInterrupt', ['raise KeyboardInterrupt'], 'ERR 1 KeyboardInterrupt'],
     ['21 levels of indentation', buildNestedIfs(21), 'ERR 22 NestingError'],
     ['21 levels of brackets', ['', `x = ${'('.repeat(21)}1${')'.repeat(21)}`], 'ERR 2 Nesting'],
@@ -142,5 +147,26 @@ describe('the car module', () => {
     getReports('import car', 'car.set_speed = 80');
 
     expect(getReports('import car', 'car.set_speed(80)')).toEqual(['DONE']);
+  });
+});
+
+describe('the time module', () => {
+  it.each([
+    'import time\ntime.sleep(1.5)',
+    'import utime\nutime.sleep_ms(1500)',
+    'from time import sleep\nsleep(1.5)',
+    'from time import *\nsleep(1.5)',
+  ])('waits on the board for %j', (code) => {
+    expect(runOnFirmware(code).durationMs).toBe(1500);
+  });
+
+  it("keeps MicroPython's other functions", () => {
+    expect(getReports('import time', 'print(time.ticks_diff(5, 3))')).toEqual(['PRINT 2', 'DONE']);
+  });
+
+  it('is unaffected by an assignment in an earlier program', () => {
+    getReports('import time', 'time.sleep = 1');
+
+    expect(getReports('import time', 'time.sleep(1)')).toEqual(['DONE']);
   });
 });

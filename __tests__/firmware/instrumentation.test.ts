@@ -92,7 +92,27 @@ it.each([
   expect(runOnFirmware(code).reports.join(', ')).toBe(`${expected}, DONE`);
 });
 
-it('recognises the same markers as the app', () => {
+it.each([
+  {
+    name: 'a copied statement',
+    code: 'x = 1  # step 1\nx = 2  # step 2\nx = 3  # step 2',
+    expected: 'STEP 1, LINE 2, STEP 2, LINE 3, STEP 2',
+  },
+  {
+    name: 'copied loop headers',
+    code: 'for x in [1]: pass  # step 1\nwhile 0: pass  # step 1',
+    expected: 'LINE 1, STEP 1, LOOP 1 1, LINE 2, STEP 1',
+  },
+  {
+    name: 'a statement with a commented-out copy',
+    code: '# x = 1  # step 1\nx = 2  # step 1',
+    expected: 'LINE 2, STEP 1',
+  },
+])('reports the line of $name', ({ code, expected }) => {
+  expect(runOnFirmware(code).reports.join(', ')).toBe(`${expected}, DONE`);
+});
+
+it('recognizes the same markers as the app', () => {
   const spaces = fc.constantFrom('', ' ', '  ', '\t');
   const commentArbitrary = fc.tuple(
     fc.constantFrom('#', '# note #', '# note'),

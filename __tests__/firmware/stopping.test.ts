@@ -36,6 +36,7 @@ describe.each([
     code: `${DRIVE}try:\n    car.wait_seconds(30)\nfinally:\n    car.start_driving()\n`,
   },
   { name: 'a loop that prints', code: `${DRIVE}while True:\n    print("again")\n` },
+  { name: '`time.sleep`', code: `${DRIVE}import time\ntime.sleep(30)\n` },
   { name: 'Wait 30 s', code: LONG_DRIVE },
 ])('Stop during $name', ({ code }) => {
   it('turns the motors off before the echo, and they stay off', async () => {

@@ -4,6 +4,8 @@ export type Report =
   | { type: 'run'; runId: number }
   /** `step` is 0 until the program reaches its first marker. */
   | { type: 'step'; step: number }
+  /** Precedes a `step` whose marker is on several lines. `line` is 1-based. */
+  | { type: 'line'; line: number }
   | { type: 'loop'; step: number; iteration: number }
   | { type: 'remote'; mode: RemoteMode }
   | { type: 'print'; text: string }
@@ -15,6 +17,7 @@ export type Report =
 const REPORT_FORMATS: [pattern: RegExp, createReport: (...groups: string[]) => Report][] = [
   [/^RUN (\d+)$/, (runId) => ({ type: 'run', runId: Number(runId) })],
   [/^STEP (\d+)$/, (step) => ({ type: 'step', step: Number(step) })],
+  [/^LINE (\d+)$/, (line) => ({ type: 'line', line: Number(line) })],
   [
     /^LOOP (\d+) (\d+)$/,
     (step, iteration) => ({ type: 'loop', step: Number(step), iteration: Number(iteration) }),

@@ -17,6 +17,8 @@ export interface RunState {
   uploadFraction: number;
   /** The 1-based position of the executing block. */
   activeStep: number | null;
+  /** The latest `LINE` report. It locates `activeStep` when several lines have that marker. */
+  reportedLine: number | null;
   /** The latest iteration of each `for` loop, by the loop's step. */
   loopIterations: Readonly<Record<number, number>>;
   /** Set while the robot accepts `DRIVE`. */
@@ -27,7 +29,12 @@ export interface RunState {
   failure: RunFailure | null;
 }
 
-const NO_PROGRESS = { activeStep: null, loopIterations: {}, remoteMode: null } as const;
+const NO_PROGRESS = {
+  activeStep: null,
+  reportedLine: null,
+  loopIterations: {},
+  remoteMode: null,
+} as const;
 
 export const IDLE_RUN: RunState = {
   ...NO_PROGRESS,
@@ -64,6 +71,8 @@ export function reduceRun(state: RunState, event: RunEvent): RunState {
       const activeStep = event.step === 0 ? null : event.step;
       return activeStep === state.activeStep ? state : { ...state, activeStep };
     }
+    case 'line':
+      return { ...state, reportedLine: event.line };
     case 'loop':
       return {
         ...state,

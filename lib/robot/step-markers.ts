@@ -13,7 +13,7 @@ export function findStepOfLine(code: string, line: number): number | null {
 
 /**
  * Maps each step to its 1-based line. In edited code a copied line repeats its marker; such a
- * step maps to null, because a `STEP` report cannot tell the copies apart.
+ * step maps to null, and the robot names the copy in a `LINE` report.
  */
 export function mapStepsToLines(code: string): Map<number, number | null> {
   const lineByStep = new Map<number, number | null>();

@@ -3,6 +3,7 @@ import { parseReport } from '@/lib/robot/parse-report';
 it.each([
   ['RUN 255', { type: 'run', runId: 255 }],
   ['STEP 0', { type: 'step', step: 0 }],
+  ['LINE 12', { type: 'line', line: 12 }],
   ['LOOP 2 14', { type: 'loop', step: 2, iteration: 14 }],
   ['REMOTE rc', { type: 'remote', mode: 'rc' }],
   ['REMOTE tank', { type: 'remote', mode: 'tank' }],
