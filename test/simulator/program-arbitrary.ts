@@ -2,15 +2,34 @@ import fc from 'fast-check';
 import type { CardDef } from '@/lib/cards/card-def';
 import { CARDS, getCard } from '@/lib/cards/deck';
 import type { BlockSpec } from '../block-builders';
+import { simulate } from './simulate';
+
+type Ranges = Record<string, { min: number; max: number }>;
 
 // Slower speeds and more repeats only make a program longer, in simulated time or in steps.
-const NARROWED_RANGES = { speed: { min: 20, max: 100 }, repeatCount: { min: 1, max: 4 } };
+const WIDE_RANGES: Ranges = { speed: { min: 20, max: 100 }, repeatCount: { min: 1, max: 4 } };
+// A body that runs many times gets short actions, which keeps its simulation quick.
+const NARROW_RANGES: Ranges = {
+  ...WIDE_RANGES,
+  distance: { min: 1, max: 25 },
+  radius: { min: 1, max: 25 },
+  angle: { min: 1, max: 140 },
+  durationSeconds: { min: 0.1, max: 1 },
+  turnCount: { min: 1, max: 1 },
+  blinkCount: { min: 1, max: 2 },
+};
 const MAX_DEPTH = 3;
+const MAX_REPEAT_COUNT = 20;
 
-function createCardArbitrary(card: CardDef): fc.Arbitrary<BlockSpec> {
+const SIMPLE_CARDS = CARDS.filter(
+  (card) =>
+    card.category !== 'mode' && card.id !== 'start' && !card.opensBlock && !card.closesBlock,
+);
+
+function createCardArbitrary(card: CardDef, ranges: Ranges): fc.Arbitrary<BlockSpec> {
   const paramEntries = card.params.map((param) => {
     if ('options' in param) return [param.key, fc.constantFrom(...param.options)];
-    const { min, max } = NARROWED_RANGES[param.key] ?? param;
+    const { min, max } = ranges[param.key] ?? param;
     const stepsPerUnit = param.type === 'float' ? 10 : 1;
     const steps = fc.integer({ min: min * stepsPerUnit, max: max * stepsPerUnit });
     return [param.key, steps.map((stepCount) => stepCount / stepsPerUnit)];
@@ -18,24 +37,20 @@ function createCardArbitrary(card: CardDef): fc.Arbitrary<BlockSpec> {
   return fc.tuple(fc.constant(card.id), fc.record(Object.fromEntries(paramEntries)));
 }
 
-const simpleCard = fc.oneof(
-  ...CARDS.filter((card) => card.category !== 'mode' && !card.opensBlock && !card.closesBlock)
-    .filter((card) => card.id !== 'start')
-    .map(createCardArbitrary),
-);
-
-function createBodyArbitrary(depth: number): fc.Arbitrary<BlockSpec[]> {
+function createBodyArbitrary(ranges: Ranges, depth = 0): fc.Arbitrary<BlockSpec[]> {
+  const createChoice = (cards: CardDef[]) =>
+    fc.oneof(...cards.map((card) => createCardArbitrary(card, ranges)));
+  const simpleCard = createChoice(SIMPLE_CARDS);
   if (depth === MAX_DEPTH) return fc.array(simpleCard, { maxLength: 3 });
-  const body = createBodyArbitrary(depth + 1);
-  const condition = fc.oneof(
-    ...['if_obstacle', 'if_clear'].map((cardId) => createCardArbitrary(getCard(cardId))),
-  );
+
+  const body = createBodyArbitrary(ranges, depth + 1);
+  const condition = createChoice([getCard('if_obstacle'), getCard('if_clear')]);
   const statement = fc.oneof(
     { weight: 6, arbitrary: simpleCard.map((spec) => [spec]) },
     // A Movement card ends Go, so without this few programs would drive during other cards.
     simpleCard.map((spec) => ['go', spec]),
     fc
-      .tuple(createCardArbitrary(getCard('repeat')), body)
+      .tuple(createCardArbitrary(getCard('repeat'), ranges), body)
       .map(([opener, specs]) => [opener, ...specs, 'end']),
     fc.tuple(condition, body).map(([opener, specs]) => [opener, ...specs, 'end']),
     fc
@@ -50,7 +65,24 @@ const mode = fc.subarray(['grid_mode', 'patrol', 'dash', 'careful_mode', 'quiet_
   maxLength: 1,
 });
 
-/** The blocks between Start and End of a valid program that terminates on an empty mat. */
-export const terminatingProgram: fc.Arbitrary<BlockSpec[]> = fc
-  .tuple(mode, createBodyArbitrary(0))
-  .map(([modeSpecs, specs]) => [...modeSpecs, ...specs]);
+/** Appends a Repeat of `body` with the most iterations that `maxStepCount` allows, or one. */
+function appendRepeat(specs: BlockSpec[], body: BlockSpec[], maxStepCount: number): BlockSpec[] {
+  const spareStepCount = maxStepCount - simulate(specs).steps.length;
+  // `simulate` adds the steps of Start and End, and an iteration adds the step of Repeat.
+  const iterationStepCount = simulate(body).steps.length - 2 + 1;
+  const iterationCount = Math.floor(spareStepCount / iterationStepCount);
+  const repeatCount = Math.max(1, Math.min(MAX_REPEAT_COUNT, iterationCount));
+  return [...specs, ['repeat', { repeatCount }], ...body, 'end'];
+}
+
+/**
+ * The blocks between Start and End of a valid program that terminates on an empty mat, most often
+ * after a little under `targetStepCount` steps.
+ */
+export function createProgramArbitrary(targetStepCount: number): fc.Arbitrary<BlockSpec[]> {
+  return fc
+    .tuple(mode, createBodyArbitrary(WIDE_RANGES, 1), createBodyArbitrary(NARROW_RANGES))
+    .map(([modeSpecs, specs, body]) =>
+      appendRepeat([...modeSpecs, ...specs], body, targetStepCount),
+    );
+}
