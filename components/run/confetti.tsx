@@ -1,5 +1,5 @@
-import { useEffect, type ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useEffect, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import Animated, {
   Easing,
   interpolate,
@@ -18,33 +18,49 @@ const COLOR_TOKENS = [
   'light-blue',
   'light-purple',
 ] as const;
-const PIECES_PER_COLOR = 7;
+const PIECES_PER_COLOR = 8;
+const MAX_ROTATION_DEGREES = 1080;
 
-// Multiples of irrational numbers scatter the pieces, the same way on every render.
-const PIECES = COLOR_TOKENS.flatMap((colorToken, colorIndex) =>
-  Array.from({ length: PIECES_PER_COLOR }, (_, pieceIndex) => {
-    const index = colorIndex * PIECES_PER_COLOR + pieceIndex;
-    return {
+interface Piece {
+  colorToken: (typeof COLOR_TOKENS)[number];
+  /** The horizontal travel, as a signed fraction of the parent's width. */
+  reach: number;
+  /** The highest point, as a fraction of the parent's height. */
+  apex: number;
+  rotationDegrees: number;
+}
+
+function getRandomNumber(min: number, max: number): number {
+  return min + Math.random() * (max - min);
+}
+
+function createPieces(): Piece[] {
+  return COLOR_TOKENS.flatMap((colorToken) =>
+    Array.from({ length: PIECES_PER_COLOR }, () => ({
       colorToken,
-      direction: ((index * Math.SQRT2) % 1) * 2 - 1,
-      strength: 0.2 + ((index ** 2 * Math.E) % 1) * 0.45,
-    };
-  }),
-);
+      reach: getRandomNumber(-0.65, 0.65),
+      apex: getRandomNumber(0.3, 0.95),
+      rotationDegrees: getRandomNumber(-MAX_ROTATION_DEGREES, MAX_ROTATION_DEGREES),
+    })),
+  );
+}
 
-type PieceProps = (typeof PIECES)[number] & { progress: SharedValue<number> };
+interface ConfettiPieceProps {
+  piece: Piece;
+  parentSize: { width: number; height: number };
+  progress: SharedValue<number>;
+}
 
-function ConfettiPiece({ colorToken, direction, strength, progress }: PieceProps): ReactElement {
-  const backgroundColor = useThemeColors()[colorToken];
-  const { width, height } = useWindowDimensions();
+function ConfettiPiece({ piece, parentSize, progress }: ConfettiPieceProps): ReactElement {
+  const backgroundColor = useThemeColors()[piece.colorToken];
   const animatedStyle = useAnimatedStyle(() => {
     const time = progress.get();
     return {
       opacity: interpolate(time, [0, 0.05, 0.75, 1], [0, 1, 1, 0]),
       transform: [
-        { translateX: direction * width * 0.6 * Math.sqrt(time) },
-        { translateY: -4 * time * (1 - time) * strength * height },
-        { rotate: `${direction * time * 1080}deg` },
+        { translateX: piece.reach * parentSize.width * Math.sqrt(time) },
+        { translateY: -4 * time * (1 - time) * piece.apex * parentSize.height },
+        { rotate: `${(piece.rotationDegrees * time).toFixed(1)}deg` },
       ],
     };
   });
@@ -55,6 +71,8 @@ function ConfettiPiece({ colorToken, direction, strength, progress }: PieceProps
 /** One burst from the bottom of its parent. With reduced motion nothing is shown. */
 export function Confetti(): ReactElement {
   const progress = useSharedValue(0);
+  const [pieces] = useState(createPieces);
+  const [size, setSize] = useState({ width: 0, height: 0 });
 
   useEffect(() => {
     progress.set(withTiming(1, { duration: DURATION_MS, easing: Easing.linear }));
@@ -65,9 +83,12 @@ export function Confetti(): ReactElement {
       aria-hidden
       pointerEvents="none"
       className="absolute inset-0 items-center justify-end overflow-hidden"
+      onLayout={({ nativeEvent: { layout } }) =>
+        setSize({ width: layout.width, height: layout.height })
+      }
     >
-      {PIECES.map((piece, index) => (
-        <ConfettiPiece key={index} {...piece} progress={progress} />
+      {pieces.map((piece, index) => (
+        <ConfettiPiece key={index} piece={piece} parentSize={size} progress={progress} />
       ))}
     </View>
   );
