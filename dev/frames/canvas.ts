@@ -56,12 +56,14 @@ export function drawShape(canvas: Canvas, shape: Shape, transform: Transform): v
     canvas.height,
   );
   const [a, b, c, d, e, f, g, h, i] = invertTransform(transform);
+  const halfWidth = shape.width / 2;
+  const halfHeight = shape.height / 2;
 
   const getShapeValue = (pixelX: number, pixelY: number): number | null => {
     const depth = g * pixelX + h * pixelY + i;
     const x = (a * pixelX + b * pixelY + c) / depth;
     const y = (d * pixelX + e * pixelY + f) / depth;
-    const isInside = Math.abs(x) < shape.width / 2 && Math.abs(y) < shape.height / 2;
+    const isInside = x > -halfWidth && x < halfWidth && y > -halfHeight && y < halfHeight;
     return isInside ? shape.getValue(x, y) : null;
   };
 

@@ -13,7 +13,7 @@ export type Transform = readonly [
   number,
 ];
 
-export function toRadians(degrees: number): number {
+function toRadians(degrees: number): number {
   return (degrees * Math.PI) / 180;
 }
 

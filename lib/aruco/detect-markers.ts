@@ -14,10 +14,10 @@ import { isEdgeVisited, resetVisitedMap } from './visited-map';
 const MIN_FRAME_SIDE = 24;
 
 /** Work is counted in contour steps, so the same frame always gives the same result. */
-const WORK_PER_PIXEL = 0.25;
-const WORK_PER_EDGE = 8;
-const WORK_PER_CONTOUR = 20;
-const WORK_PER_CANDIDATE = 60;
+const WORK_PER_PIXEL = 0.22;
+const WORK_PER_EDGE = 5;
+const WORK_PER_NOISY_STEP = 1.7;
+const WORK_PER_CANDIDATE = 40;
 const WORK_PER_DECODING = 300;
 
 interface Search {
@@ -57,7 +57,8 @@ function readCandidate(search: Search, candidate: Candidate): void {
 function followEdge(search: Search, edge: Edge): void {
   'worklet';
   const contour = traceContour(search.frame, search.buffers, edge);
-  search.remainingWork -= WORK_PER_CONTOUR + contour.stepCount;
+  const workPerStep = search.frame.isNoisy ? WORK_PER_NOISY_STEP : 1;
+  search.remainingWork -= workPerStep * contour.stepCount;
   if (contour.points.length === 0) return;
   for (const candidate of findCandidates(contour, edge.contrast)) {
     if (search.remainingWork > 0) readCandidate(search, candidate);

@@ -1,5 +1,6 @@
 import { getQuadCenter } from '../../aruco/geometry';
-import type { DetectedMarker, Point, Quad } from '../../aruco/types';
+import type { DetectedMarker, Point } from '../../aruco/types';
+import { getHeading, subtractAngles } from './headings';
 import { identifyCardFaces } from './identify-card-faces';
 import { getMean, removePerspective } from './remove-perspective';
 
@@ -10,19 +11,6 @@ export interface TableCard {
   marker: DetectedMarker;
   /** In millimetres on the table, with x along the rows and y down the columns. */
   center: Point;
-}
-
-/** The angle of the marker's rightward axis, in radians. */
-function getHeading([topLeft, topRight, bottomRight, bottomLeft]: Quad): number {
-  return Math.atan2(
-    topRight.y - topLeft.y + bottomRight.y - bottomLeft.y,
-    topRight.x - topLeft.x + bottomRight.x - bottomLeft.x,
-  );
-}
-
-/** Returns `angle - reference`, from -pi to pi. */
-function subtractAngles(angle: number, reference: number): number {
-  return Math.atan2(Math.sin(angle - reference), Math.cos(angle - reference));
 }
 
 /** The mean of the headings near their median, so that a crooked card does not turn the rows. */
