@@ -7,6 +7,7 @@ const MIN_CORNER_SINE = 0.8;
 const MIN_SIDE_LENGTH = 36;
 /** The shorter leg over the longer one. */
 const MIN_LEG_RATIO = 0.42;
+/** Above this ratio both legs count as whole sides, which perspective made unequal. */
 const MIN_WHOLE_LEG_RATIO = 0.8;
 /** The length of a rounded corner over the longer leg. */
 const MAX_CORNER_GAP_RATIO = 0.35;

@@ -2,7 +2,7 @@ import { matchCode } from './dictionary';
 import { getQuadArea } from './geometry';
 import type { MeasuredFrame } from './measure-noise';
 import { getEvenLightLevels, getLocalLightLevels, measureOutline, sampleCells } from './read-cells';
-import type { DetectedMarker, Quad } from './types';
+import type { DetectedMarker, Point, Quad } from './types';
 import { verifyCode, type CodeLimits } from './verify-code';
 
 /** Blur dims an isolated white cell, and glare lightens black ones. */
@@ -11,7 +11,8 @@ const MIN_OUTLINE_CONTRAST = 0.04;
 /** Letters such as D and B pass for small markers, but their outline's contrast varies. */
 const MAX_LETTER_AREA = 45 * 45;
 const MIN_OUTLINE_UNIFORMITY = 0.6;
-const MIN_EVEN_LIGHT_RATIO = 0.75;
+/** Below this `lightEvenness`, a failed read is repeated with local light levels. */
+const MIN_LIGHT_EVENNESS = 0.75;
 
 const CODE_LIMITS: CodeLimits = {
   minMeanContrast: 0.115,
@@ -22,9 +23,9 @@ const CODE_LIMITS: CodeLimits = {
 };
 
 /** This marker is one white square on black, which keys, letters and icons imitate. */
-const PLAIN_MARKER_ID = 17;
-const PLAIN_MARKER_MIN_AREA = 20 * 20;
-const PLAIN_MARKER_LIMITS: CodeLimits = {
+const SQUARE_MARKER_ID = 17;
+const SQUARE_MARKER_MIN_AREA = 20 * 20;
+const SQUARE_MARKER_LIMITS: CodeLimits = {
   minMeanContrast: 0.12,
   weakEdgeRatio: 0.43,
   maxWeakEdgeCount: 0,
@@ -35,8 +36,9 @@ const PLAIN_MARKER_LIMITS: CodeLimits = {
 function readCode(levels: number[], whiteThreshold: number): number {
   'worklet';
   let code = 0;
-  for (let bit = 0; bit < levels.length; bit++)
+  for (let bit = 0; bit < levels.length; bit++) {
     code = 2 * code + (levels[bit]! > whiteThreshold ? 1 : 0);
+  }
   return code;
 }
 
@@ -45,10 +47,11 @@ function identifyMarker(frame: MeasuredFrame, quad: Quad, code: number): Detecte
   const match = matchCode(code);
   if (match === null) return null;
   const { id, quarterTurnCount } = match;
-  const isPlain = id === PLAIN_MARKER_ID;
-  if (isPlain && getQuadArea(quad) < PLAIN_MARKER_MIN_AREA) return null;
-  if (!verifyCode(frame, quad, code, isPlain ? PLAIN_MARKER_LIMITS : CODE_LIMITS)) return null;
-  const getCorner = (index: number): Quad[number] => quad[(quarterTurnCount + index) % 4]!;
+  const isSquareMarker = id === SQUARE_MARKER_ID;
+  if (isSquareMarker && getQuadArea(quad) < SQUARE_MARKER_MIN_AREA) return null;
+  if (!verifyCode(frame, quad, code, isSquareMarker ? SQUARE_MARKER_LIMITS : CODE_LIMITS))
+    return null;
+  const getCorner = (index: number): Point => quad[(quarterTurnCount + index) % 4]!;
   return { id, corners: [getCorner(0), getCorner(1), getCorner(2), getCorner(3)] };
 }
 
@@ -73,6 +76,6 @@ export function decodeMarker(frame: MeasuredFrame, quad: Quad): DetectedMarker |
   const isLetterSized = getQuadArea(quad) < MAX_LETTER_AREA;
   if (isLetterSized && lowContrast < MIN_OUTLINE_UNIFORMITY * medianContrast) return null;
   const marker = decodeLevels(frame, quad, getEvenLightLevels(samples));
-  if (marker !== null || lightEvenness > MIN_EVEN_LIGHT_RATIO) return marker;
+  if (marker !== null || lightEvenness > MIN_LIGHT_EVENNESS) return marker;
   return decodeLevels(frame, quad, getLocalLightLevels(samples));
 }

@@ -13,8 +13,12 @@ import { isEdgeVisited, resetVisitedMap } from './visited-map';
 
 const MIN_FRAME_SIDE = 24;
 
-/** Work is counted in contour steps, so the same frame always gives the same result. */
-const WORK_PER_PIXEL = 0.22;
+// The work limit. Its unit is one contour step and not a time, so that a frame always gives the
+// same result.
+const ALLOWED_WORK_PER_PIXEL = 0.19;
+const MIN_ALLOWED_WORK = ALLOWED_WORK_PER_PIXEL * 640 * 480;
+/** Refunded for each marker found, so that a table full of cards does not reach the limit. */
+const WORK_PER_MARKER = 1000;
 const WORK_PER_EDGE = 5;
 const WORK_PER_NOISY_STEP = 1.7;
 const WORK_PER_CANDIDATE = 40;
@@ -46,12 +50,14 @@ function readCandidate(search: Search, candidate: Candidate): void {
   'worklet';
   const { frame, markers } = search;
   search.remainingWork -= WORK_PER_CANDIDATE;
-  if (isOnMarker(markers, getQuadCenter(candidate.quad)) || !hasCodePattern(frame, candidate))
-    return;
+  if (!hasCodePattern(frame, candidate)) return;
+  if (isOnMarker(markers, getQuadCenter(candidate.quad))) return;
   search.remainingWork -= WORK_PER_DECODING;
   const quad = refineQuad(frame, candidate);
   const marker = quad && decodeMarker(frame, quad);
-  if (marker) markers.push(marker);
+  if (marker === null) return;
+  markers.push(marker);
+  search.remainingWork += WORK_PER_MARKER;
 }
 
 function followEdge(search: Search, edge: Edge): void {
@@ -76,7 +82,10 @@ function runPass(search: Search, pass: ScanPass): void {
   }
 }
 
-/** Finds every DICT_4X4_50 marker. The result depends on this frame only. */
+/**
+ * Finds the DICT_4X4_50 markers in `frame`, in no particular order. The result depends on this
+ * frame only. docs/detector.md describes the stages.
+ */
 export function detectMarkers(frame: LuminanceFrame): DetectedMarker[] {
   'worklet';
   if (!isReadableFrame(frame)) return [];
@@ -84,7 +93,7 @@ export function detectMarkers(frame: LuminanceFrame): DetectedMarker[] {
     frame: measureNoise(frame),
     buffers: getScratchBuffers(frame.height * frame.bytesPerRow),
     markers: [],
-    remainingWork: WORK_PER_PIXEL * frame.width * frame.height,
+    remainingWork: Math.max(MIN_ALLOWED_WORK, ALLOWED_WORK_PER_PIXEL * frame.width * frame.height),
   };
   resetVisitedMap(frame, search.buffers.visitedMap);
   runPass(search, MAIN_PASS);

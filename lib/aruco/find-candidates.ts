@@ -6,6 +6,7 @@ import type { Candidate } from './refine-quad';
 import type { Contour } from './trace-contour';
 import type { Quad } from './types';
 
+/** In square pixels. */
 const MIN_AREA = 220;
 /** A light region holds a marker's outline if a dark finger joins the marker to the table. */
 const MIN_LIGHT_REGION_STEPS = 220;

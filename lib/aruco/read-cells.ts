@@ -6,7 +6,7 @@ import type { Quad } from './types';
 /** The centre of each cell, and on each side a point in the quiet zone around the marker. */
 const SAMPLE_POSITIONS = [-0.4, 0.5, 1.5, 2.5, 3.5, 4.5, 5.5, 6.4];
 const ROW_LENGTH = SAMPLE_POSITIONS.length;
-/** A finger may cover this many of the 24 places around the marker. */
+/** A finger may cover this many of the 24 border pairs. */
 const MAX_COVERED_PAIRS = 4;
 /** Added to the divisor of a relative contrast, so that noise in the dark stays small. */
 export const CONTRAST_DAMPING = 20;

@@ -42,6 +42,7 @@ export function sampleGrid(
       const depth = rowDepth + depthPerColumn * column;
       let x = (rowX + xPerColumn * column) / depth;
       let y = (rowY + yPerColumn * column) / depth;
+      // Unlike Math.min and Math.max, these comparisons also replace a degenerate quad's NaN.
       x = x > 0 ? (x < maxX ? x : maxX) : 0;
       y = y > 0 ? (y < maxY ? y : maxY) : 0;
       const above = (y | 0) * bytesPerRow + (x | 0);

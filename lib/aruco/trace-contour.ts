@@ -11,11 +11,13 @@ export const MARGIN_MARK = 255;
 /** A contour has left its object when its slope is faint at several checks in a row. */
 const STEPS_PER_SLOPE_CHECK = 4;
 const MAX_FAINT_CHECKS = 4;
+/** A slope is faint if it is below both fractions. */
 const FAINT_SLOPE_PER_START_SLOPE = 0.3;
 const FAINT_SLOPE_PER_CONTRAST = 0.12;
 /** A contour that retraces this many marks of earlier contours adds nothing new. */
 const MAX_REVISITS = 50;
 const MIN_STEP_COUNT = 36;
+/** The later stages get a sample of the steps: about this many, and more of a long contour. */
 const PREFERRED_POINT_COUNT = 40;
 const MAX_STEPS_PER_POINT = 8;
 
@@ -78,14 +80,14 @@ function followBoundary(
       step += direction;
       contourPixels[step] = pixel;
       if (outward === left) {
-        if (visitedMap[pixel] !== 0 && ++revisitCount > MAX_REVISITS)
-          return { lastStep: step, isClosed: false };
+        // The row scan finds left-facing edges only, so only those need a mark.
+        if (visitedMap[pixel] !== 0) revisitCount++;
         visitedMap[pixel] = threshold;
         if (pixel === start) return { lastStep: step, isClosed: true };
       }
     }
     faintCount = data[pixel + outward]! - data[pixel]! < faintSlope ? faintCount + 1 : 0;
-    if (faintCount === MAX_FAINT_CHECKS) break;
+    if (faintCount === MAX_FAINT_CHECKS || revisitCount > MAX_REVISITS) break;
   }
   return { lastStep: step, isClosed: false };
 }

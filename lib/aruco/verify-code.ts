@@ -61,17 +61,17 @@ function getExpectedColors(code: number): number[] {
   'worklet';
   const cells: number[] = [];
   for (let row = 0; row < GRID_SIZE; row++) {
-    for (let column = 0; column < GRID_SIZE; column++)
+    for (let column = 0; column < GRID_SIZE; column++) {
       cells.push(isWhiteCell(code, row, column) ? 1 : 0);
+    }
   }
   return SAMPLE_CELLS.map((cellIndex) => cells[cellIndex]!);
 }
 
 /**
- * Compares the two samples of each of `pairs`. Adds the edges that `colors`
- * predicts to `edges`, and returns the size of the largest stray edge. A shadow's edge changes
- * the light in one direction only, while a misread cell has a rise and a fall, so the smaller
- * of those two counts.
+ * Adds the edges that `colors` predicts between `pairs` to `edges`, and returns the size of the
+ * largest unpredicted (stray) edge. A shadow changes the light in one direction only, while a
+ * misread cell has both a rise and a fall, so the smaller of those two counts.
  */
 function compareNeighbors(
   samples: number[],
@@ -92,8 +92,11 @@ function compareNeighbors(
     if (expectedSign !== 0) {
       edges.contrasts.push((expectedSign * (to - from)) / (to + from + CONTRAST_DAMPING));
       edges.stepSum += expectedSign * step;
-    } else if (step > maxRise) maxRise = step;
-    else if (-step > maxFall) maxFall = -step;
+    } else if (step > maxRise) {
+      maxRise = step;
+    } else if (-step > maxFall) {
+      maxFall = -step;
+    }
   }
   return Math.min(maxRise, maxFall);
 }

@@ -64,6 +64,15 @@ test('reads three rows of 26 px markers in a 1280 x 720 frame', () => {
   expect(markerIds.sort((a, b) => a - b)).toEqual(markers.map(({ markerId }) => markerId));
 });
 
+test('reads all 108 markers of a frame that they fill', () => {
+  const markers = Array.from({ length: 108 }, (_, index) => ({
+    markerId: index % 50,
+    center: { x: 34 + 52 * (index % 12), y: 32 + 52 * Math.floor(index / 12) },
+    sideLength: 38,
+  }));
+  expect(detectMarkers(renderMarkerFrame({ width: 640, height: 480, markers }))).toHaveLength(108);
+});
+
 test('reports a repeated marker once for each copy', () => {
   const markers = [60, 180].map((x) => ({ markerId: 5, center: { x, y: 60 }, sideLength: 60 }));
   expect(detectIds(renderMarkerFrame({ width: 240, height: 120, markers }))).toEqual([5, 5]);

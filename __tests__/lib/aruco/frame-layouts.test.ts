@@ -87,20 +87,20 @@ test('reads no byte outside the frame', () => {
 
 describe('in a frame with more edges than the work limit allows', () => {
   function renderKeyboardWithMarker(markerY) {
-    const canvas = createCanvas(320, 240, 0);
+    const canvas = createCanvas(640, 480, 0);
     drawShape(
       canvas,
-      createKeyboard(createRandom(1), 21, 17),
-      createPlacement({ x: 160, y: 120 }, 22, 10),
+      createKeyboard(createRandom(1), 35, 29),
+      createPlacement({ x: 320, y: 240 }, 22, 10),
     );
-    const placement = createPlacement({ x: 160, y: markerY }, 6);
+    const placement = createPlacement({ x: 320, y: markerY }, 6);
     drawShape(canvas, createRectangleShape(8, 8, PAPER_VALUE), placement);
     drawShape(canvas, createGridShape(getMarkerCells(11), 6), placement);
     return convertToFrame(canvas);
   }
 
   test('the marker in the middle is read', () => {
-    expect(detectIds(renderKeyboardWithMarker(120))).toEqual([11]);
+    expect(detectIds(renderKeyboardWithMarker(240))).toEqual([11]);
   });
 
   test('the search ends before it reaches the top', () => {
