@@ -94,6 +94,8 @@ export function MarkerCamera<Detection>(props: MarkerCameraProps<Detection>): Re
       style={geometry ? getPreviewStyle(geometry, previewSize) : StyleSheet.absoluteFill}
       device={device}
       outputs={[frameOutput]}
+      // iOS has one format for all outputs, and by default prefers the preview's: the screen size.
+      constraints={[{ resolutionBias: frameOutput }]}
       isActive={isActive}
       // The default follows the accelerometer, which is arbitrary above a table.
       orientationSource="interface"

@@ -82,6 +82,15 @@ describe('MarkerCamera', () => {
     expect(getOutputOptions()).toMatchObject({ pixelFormat: 'yuv', targetResolution: RESOLUTION });
   });
 
+  it('ranks the resolution of the frames above that of the preview', () => {
+    const frameOutput = { name: 'CameraFrameOutput' };
+    useFrameOutput.mockReturnValue(frameOutput);
+
+    renderCamera();
+
+    expect(getCameraProps().constraints).toEqual([{ resolutionBias: frameOutput }]);
+  });
+
   it.each([
     ['up', 0],
     ['left', 90],
