@@ -1,17 +1,8 @@
-import { buildProgram } from '../../test/block-builders';
+import { buildProgram, SQUARE_DANCE } from '../../test/block-builders';
 import { getButton, openApp, saveScreenshot, test } from '../support/app';
 import { passAdultGate } from '../support/pass-adult-gate';
 
-const PROGRAM = buildProgram([
-  'start',
-  'dash',
-  'repeat',
-  'forward',
-  'turn_right',
-  'end',
-  'beep',
-  'end',
-]);
+const PROGRAM = buildProgram(SQUARE_DANCE);
 const EDITED_CODE = `import car
 
 def draw_square(size):
@@ -70,4 +61,7 @@ test('the editor', async ({ page }) => {
 
   await input.fill('car.drive_forward(20)\n'.repeat(940));
   await saveScreenshot(page, 'code-editor-too-long');
+
+  await input.fill('#'.repeat(200_000));
+  await saveScreenshot(page, 'code-editor-paste-refused');
 });

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
-import { DeviceEventEmitter, ScrollView } from 'react-native';
+import { DeviceEventEmitter, Keyboard, ScrollView } from 'react-native';
 import {
   CODE_PROGRAM,
   EDITED_BANNER,
@@ -73,6 +73,17 @@ describe('pasted characters', () => {
   });
 });
 
+describe('a 1 MB paste', () => {
+  it('is refused with a message, and the text stays as it was', async () => {
+    await openEditor(CODE_PROGRAM);
+
+    enterCode('pass\n'.repeat(200_000));
+
+    expect(screen.getByText(/^That is too long to paste/)).toBeOnTheScreen();
+    expect(getEditorText()).toBe(CODE_PROGRAM.editedCode);
+  });
+});
+
 describe('the byte counter', () => {
   it('appears near the limit and counts UTF-8 bytes', async () => {
     await openEditor();
@@ -92,6 +103,17 @@ describe('with the keyboard open', () => {
 
     expect(screen.queryByText(EDITED_BANNER)).toBeNull();
     expect(screen.getByRole('button', { name: 'Hide keyboard' })).toBeOnTheScreen();
+  });
+
+  it('hides the keyboard after a save, which uncovers the banner', async () => {
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+    await openEditor();
+    enterCode('pass');
+    dismissKeyboard.mockClear();
+
+    await pressButton('Save');
+
+    expect(dismissKeyboard).toHaveBeenCalledTimes(1);
   });
 
   it('scrolls to the caret when the visible area shrinks above it', async () => {

@@ -30,7 +30,10 @@ export function EditorScreen({ program }: { program: Program }): ReactElement {
   const [isReferenceOpen, setIsReferenceOpen] = useState(false);
 
   const savedCode = useMemo(() => getProgramCode(program), [program]);
-  const draft = useCodeDraft(savedCode);
+  const draft = useCodeDraft(savedCode, () =>
+    showToast({ message: t('code.editor.pasteRefused') }),
+  );
+  const { applyEdit } = draft;
   const repairedText = useMemo(() => repairCharacters(draft.text), [draft.text]);
   // Unchanged generated code cannot be saved, since that would lock the blocks for nothing.
   const hasUnsavedChanges = draft.text !== savedCode;
@@ -38,17 +41,19 @@ export function EditorScreen({ program }: { program: Program }): ReactElement {
 
   function saveCode(): void {
     const result = programs.getState().saveCode(program.id, draft.text);
+    // The banner that explains the effect of saving is hidden while the keyboard is open.
+    if (result === 'saved') Keyboard.dismiss();
     showToast({ message: t(`code.editor.saveResult.${result}`) });
   }
 
   function revertToBlocks(): void {
     programs.getState().revertToBlocks(program.id);
-    draft.applyEdit((editorText) => replaceText(editorText, generatePython(program.blocks)));
+    applyEdit((editorText) => replaceText(editorText, generatePython(program.blocks)));
     showToast({ message: t('code.revert.done') });
   }
 
   function repairText(): void {
-    draft.applyEdit((editorText) => replaceText(editorText, repairedText));
+    applyEdit((editorText) => replaceText(editorText, repairedText));
     showToast({ message: t('code.editor.repaired') });
   }
 
@@ -61,18 +66,22 @@ export function EditorScreen({ program }: { program: Program }): ReactElement {
       onPress={saveCode}
     />
   );
-  const keyRow = (
-    <KeyRow
-      isKeyboardVisible={isKeyboardVisible}
-      onEdit={(edit) => {
-        inputRef.current?.focus();
-        draft.applyEdit(edit);
-      }}
-      onOpenReference={() => {
-        Keyboard.dismiss();
-        setIsReferenceOpen(true);
-      }}
-    />
+  // Memoized, so that a keystroke does not render every key.
+  const keyRow = useMemo(
+    () => (
+      <KeyRow
+        isKeyboardVisible={isKeyboardVisible}
+        onEdit={(edit) => {
+          inputRef.current?.focus();
+          applyEdit(edit);
+        }}
+        onOpenReference={() => {
+          Keyboard.dismiss();
+          setIsReferenceOpen(true);
+        }}
+      />
+    ),
+    [isKeyboardVisible, applyEdit],
   );
 
   // Android draws edge to edge and does not resize for the keyboard, so both platforms need
@@ -106,7 +115,7 @@ export function EditorScreen({ program }: { program: Program }): ReactElement {
       <ReferenceSheet
         isOpen={isReferenceOpen}
         onInsert={(statement) => {
-          draft.applyEdit((editorText) => insertStatement(editorText, statement));
+          applyEdit((editorText) => insertStatement(editorText, statement));
           setIsReferenceOpen(false);
         }}
         onClose={() => setIsReferenceOpen(false)}

@@ -14,10 +14,10 @@ interface ReferenceSheetProps {
   onClose: () => void;
 }
 
-export function ReferenceSheet({ isOpen, onInsert, onClose }: ReferenceSheetProps): ReactElement {
+function ReferenceList({ onInsert }: Pick<ReferenceSheetProps, 'onInsert'>): ReactElement {
   const { t } = useTranslation();
   return (
-    <Sheet isOpen={isOpen} onClose={onClose} title={t('code.reference.title')}>
+    <>
       <Text className="px-1 text-muted-foreground">{t('code.reference.hint')}</Text>
       {CAR_REFERENCE.map(({ category, entries }) => (
         <View key={category} className="gap-2">
@@ -51,6 +51,15 @@ export function ReferenceSheet({ isOpen, onInsert, onClose }: ReferenceSheetProp
           ))}
         </View>
       ))}
+    </>
+  );
+}
+
+export function ReferenceSheet({ isOpen, onInsert, onClose }: ReferenceSheetProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Sheet isOpen={isOpen} onClose={onClose} title={t('code.reference.title')}>
+      <ReferenceList onInsert={onInsert} />
     </Sheet>
   );
 }

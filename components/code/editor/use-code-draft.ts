@@ -1,5 +1,9 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
+import { MAX_CODE_BYTES } from '@/lib/program/program';
 import type { EditorText, TextSelection } from '@/lib/python/text-edits';
+
+/** Text above the save limit is kept for shortening, up to a length that stays responsive. */
+const MAX_DRAFT_LENGTH = 5 * MAX_CODE_BYTES;
 
 interface DraftState extends EditorText {
   /**
@@ -15,19 +19,29 @@ export interface CodeDraft extends DraftState {
   applyEdit: (edit: (editorText: EditorText) => EditorText) => void;
 }
 
-/** The editor's unsaved text and its selection. */
-export function useCodeDraft(initialText: string): CodeDraft {
+/** The editor's unsaved text and its selection. `onOverflow` reports a refused `setText`. */
+export function useCodeDraft(initialText: string, onOverflow: () => void): CodeDraft {
   const [state, setState] = useState<DraftState>({
     text: initialText,
     selection: { start: 0, end: 0 },
     isSelectionControlled: false,
   });
 
+  function setText(text: string): void {
+    if (text.length > MAX_DRAFT_LENGTH) onOverflow();
+    else setState((draft) => ({ ...draft, text, isSelectionControlled: false }));
+  }
+
+  const applyEdit = useCallback<CodeDraft['applyEdit']>(
+    (edit) => setState((draft) => ({ ...edit(draft), isSelectionControlled: true })),
+    [],
+  );
+
   return {
     ...state,
-    setText: (text) => setState((draft) => ({ ...draft, text, isSelectionControlled: false })),
+    setText,
     setSelection: (selection) =>
       setState((draft) => ({ ...draft, selection, isSelectionControlled: false })),
-    applyEdit: (edit) => setState((draft) => ({ ...edit(draft), isSelectionControlled: true })),
+    applyEdit,
   };
 }
