@@ -11,7 +11,7 @@ it('adds a blue Forward block and its line of code when its marker is scanned', 
   await pressButton('Scan');
 
   await showCard(camera, 'forward');
-  await advanceTime(2000);
+  await advanceTime(1500);
 
   const block = getBlockButton(1);
   const fills = within(block)

@@ -8,7 +8,7 @@ it('appends a Beep block when the barcode of the Beep card is scanned', async ()
   await selectMode('Barcode');
 
   await showCard(camera, 'beep');
-  await advanceTime(2000);
+  await advanceTime(1500);
 
   expect(listBlockLabels()).toEqual(['Forward', 'Beep']);
 });

@@ -10,7 +10,7 @@ const RADIUS = 28;
 const COLOR_BY_NOTICE: Record<ScanNotice['kind'], ColorToken> = {
   added: 'light-green',
   undone: 'primary',
-  unrecognised: 'light-red',
+  unknown: 'light-red',
   refused: 'light-red',
 };
 

@@ -6,7 +6,7 @@ import { Text } from '@/components/ui/text';
 export const PANEL_OVERLAP = 28;
 
 interface PreviewFooterProps {
-  /** Height of the space that the content is centred in. Taller content grows upwards. */
+  /** Height of the space that the content is centered in. Taller content grows upwards. */
   minHeight?: number;
   children: ReactNode;
 }

@@ -80,7 +80,7 @@ function GapMark({ from, to }: { from: Point; to: Point }): ReactElement {
   );
 }
 
-/** Outlines each marker on the preview in its category colour, with its order number. */
+/** Outlines each marker on the preview in its category color, with its order number. */
 export function RowOutlines({ row }: { row: readonly RowMarker[] }): ReactElement {
   return (
     <View aria-hidden testID="row-outlines" pointerEvents="none" style={StyleSheet.absoluteFill}>

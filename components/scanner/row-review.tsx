@@ -1,7 +1,8 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
@@ -22,9 +23,8 @@ import {
 import { closeScanner } from './close-scanner';
 import { RowBlockList } from './row-block-list';
 
-/** The sheet's title, buttons and insets, and each banner, at the default text size. */
-const SHEET_CHROME_HEIGHT = 340;
-const BANNER_HEIGHT = 76;
+/** The sheet's top gap, handle, title and bottom padding. */
+const SHEET_CHROME_HEIGHT = 128;
 
 function describeProblem({ kind, afterPosition }: RowProblem): string {
   if (afterPosition === 0) return i18n.t(`scanner.review.${kind}.first`);
@@ -41,6 +41,8 @@ export function RowReview({ program, row, onScanAgain }: RowReviewProps): ReactE
   const { t } = useTranslation();
   const { programs, toasts } = useStores();
   const playFeedback = useFeedback();
+  const window = useWindowDimensions();
+  const insets = useSafeAreaInsets();
   const [refusal, setRefusal] = useState<string | null>(null);
 
   const cardIds = useMemo(() => getRowCardIds(row), [row]);
@@ -77,25 +79,30 @@ export function RowReview({ program, row, onScanAgain }: RowReviewProps): ReactE
     finishEdit(result, t('scanner.review.replaced'));
   }
 
-  const bannerCount = problemMessages.length + (refusal ? 1 : 0);
+  // Only the blocks and their problems scroll, so that the buttons stay in view under a long row.
+  const maxHeight = window.height - insets.top - insets.bottom - SHEET_CHROME_HEIGHT;
 
   return (
-    <View className="gap-3">
-      {problemMessages.map((message, index) => (
-        <Banner key={index} message={message} />
-      ))}
-      <RowBlockList
-        blocks={blocks}
-        reservedHeight={SHEET_CHROME_HEIGHT + bannerCount * BANNER_HEIGHT}
-      />
+    <View className="gap-3" style={{ maxHeight }}>
+      <ScrollView
+        nestedScrollEnabled
+        persistentScrollbar
+        className="-mx-4 shrink grow-0 border-y-2 border-border bg-card"
+        contentContainerClassName="gap-2 py-3"
+      >
+        {problemMessages.map((message, index) => (
+          <Banner key={index} message={message} className="mx-4" />
+        ))}
+        <RowBlockList blocks={blocks} />
+      </ScrollView>
       {refusal && <Banner tone="error" message={refusal} />}
       <Button icon={Plus} label={t('scanner.review.add')} onPress={addRow} />
-      <View className="flex-row gap-3">
+      <View className="flex-row flex-wrap gap-x-3 gap-y-2">
         <Button
           variant="secondary"
           size="regular"
           isCompact
-          className="shrink grow"
+          className="grow"
           label={t('scanner.review.replace')}
           onPress={replaceProgram}
         />
@@ -103,7 +110,7 @@ export function RowReview({ program, row, onScanAgain }: RowReviewProps): ReactE
           variant="secondary"
           size="regular"
           isCompact
-          className="shrink grow"
+          className="grow"
           label={t('scanner.review.scanAgain')}
           onPress={onScanAgain}
         />

@@ -18,7 +18,7 @@ function describeNotice(notice: ScanNotice): string {
       return i18n.t('scanner.added', { label: notice.card.label, position: notice.position });
     case 'undone':
       return i18n.t('scanner.undone', { label: notice.card.label });
-    case 'unrecognised':
+    case 'unknown':
       return i18n.t('common.cardNotRecognised');
     case 'refused':
       return i18n.t(`common.editRefused.${notice.reason}`);

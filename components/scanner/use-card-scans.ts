@@ -14,7 +14,7 @@ const UNKNOWN_CARD_KEY = 'unknown-card';
 export type ScanNotice =
   | { kind: 'added'; card: CardDef; position: number }
   | { kind: 'undone'; card: CardDef }
-  | { kind: 'unrecognised' }
+  | { kind: 'unknown' }
   | { kind: 'refused'; reason: Exclude<EditResult, 'applied'> };
 
 export interface CardScans {
@@ -51,7 +51,7 @@ export function useCardScans(programId: string, isContinuous: boolean): CardScan
   function scanCard(card: CardDef | undefined): void {
     if (isConfirming.current && !isContinuous) return;
     if (!duplicateFilter.acceptScan(card?.id ?? UNKNOWN_CARD_KEY, performance.now())) return;
-    if (!card) return showProblem({ kind: 'unrecognised' });
+    if (!card) return showProblem({ kind: 'unknown' });
 
     const result = programs.getState().appendCards(programId, [card.id]);
     if (result !== 'applied') return showProblem({ kind: 'refused', reason: result });

@@ -18,6 +18,10 @@ interface RowScan extends RowScanState {
 
 const INITIAL_STATE: RowScanState = { row: [], isInReview: false };
 
+function getMarkerIds(row: readonly RowMarker[]): number[] {
+  return row.map(({ markerId }) => markerId);
+}
+
 export function useRowScan(previewSize: Size): RowScan {
   const playFeedback = useFeedback();
   const [state, setState] = useState(INITIAL_STATE);
@@ -33,8 +37,7 @@ export function useRowScan(previewSize: Size): RowScan {
   function scanMarkers(markers: readonly DetectedMarker[], geometry: FrameGeometry): void {
     if (latestState.current.isInReview) return;
     const row = readRow(markers, geometry, previewSize);
-    const markerIds = row.map(({ markerId }) => markerId);
-    const stability = rowTracker.current(markerIds, performance.now());
+    const stability = rowTracker.current(getMarkerIds(row), performance.now());
 
     if (stability === 'stable' && getRowCardIds(row).length > 0) {
       playFeedback({ sound: 'scan', haptic: 'success' });
@@ -45,7 +48,7 @@ export function useRowScan(previewSize: Size): RowScan {
   }
 
   function restartScan(): void {
-    rowTracker.current = createRowTracker();
+    rowTracker.current = createRowTracker(getMarkerIds(state.row));
     updateState(INITIAL_STATE);
   }
 

@@ -1,6 +1,6 @@
 import { THEME_COLORS } from '../theme/theme-colors';
 
-/** Artwork coordinates are tenths of a millimetre. */
+/** Artwork coordinates are tenths of a millimeter. */
 export const CARD_WIDTH = 630;
 export const CARD_HEIGHT = 880;
 export const CARD_FONT_FAMILY = 'Nunito_800ExtraBold';

@@ -3,7 +3,7 @@ import { getQuadCenter } from '../aruco/geometry';
 import type { LuminanceFrame } from '../aruco/types';
 import { getGuideSide } from './guide-frame';
 
-/** Returns the id of the marker nearest the centre, among those centred inside the guide frame. */
+/** Returns the id of the marker nearest the center, among those centered inside the guide frame. */
 export function detectMarker(frame: LuminanceFrame): number | null {
   'worklet';
   const maxOffset = getGuideSide(frame) / 2;

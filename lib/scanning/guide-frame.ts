@@ -12,7 +12,7 @@ import {
 const GUIDE_SIDE_RATIO = 0.39;
 const BARCODE_GUIDE = { widthRatio: 0.84, maxWidth: 440, heightPerWidth: 0.56 };
 
-/** Side of the centred square in which a marker counts, in the units of `frameSize`. */
+/** Side of the centered square in which a marker counts, in the units of `frameSize`. */
 export function getGuideSide(frameSize: Size): number {
   'worklet';
   return GUIDE_SIDE_RATIO * Math.max(frameSize.width, frameSize.height);

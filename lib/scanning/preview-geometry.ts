@@ -45,7 +45,7 @@ export function getCoverRect(frame: FrameGeometry, previewSize: Size): Rect {
   return centerRect({ width: width * scale, height: height * scale }, previewSize);
 }
 
-/** Rotates a point of the unit square clockwise about the square's centre. */
+/** Rotates a point of the unit square clockwise about the square's center. */
 export function rotateUnitPoint({ x, y }: Point, rotation: FrameRotation): Point {
   switch (rotation) {
     case 0:

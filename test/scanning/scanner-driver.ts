@@ -36,7 +36,7 @@ export async function renderScanner({
   return { ...app, getBlocks, getCardIds: () => getBlocks().map(({ cardId }) => cardId) };
 }
 
-/** Holds a card up to the dev camera until it is recognised, then takes it away. */
+/** Holds a card up to the dev camera until it is recognized, then takes it away. */
 export async function showCard(camera, cardId: string) {
   act(() => camera.showCards([cardId]));
   await advanceTime(RECOGNITION_MS);

@@ -27,7 +27,7 @@ describe('the preview in Whole row', () => {
     expect(camera.getProps().resolution).toEqual({ width: 1280, height: 720 });
   });
 
-  it('outlines each marker in its category colour, with its order number', async () => {
+  it('outlines each marker in its category color, with its order number', async () => {
     const { camera } = await renderRowScanner();
 
     act(() => camera.showCards(['start', FOREIGN_CARD, 'forward']));
@@ -125,6 +125,18 @@ describe('the row review', () => {
 
     await showRows(camera, ['start', 'horn', 'end']);
     expect(screen.getByRole('heading', { name: '3 cards found' })).toBeOnTheScreen();
+  });
+
+  it('leaves 5 s to move a card before it shows the same row again', async () => {
+    const { camera } = await renderRowScanner();
+    await showRows(camera, ['start', 'end']);
+    await pressButton('Scan again');
+
+    await advanceTime(4900);
+    expect(queryAddButton()).toBeNull();
+
+    await advanceTime(300);
+    expect(queryAddButton()).toBeOnTheScreen();
   });
 
   it.each([

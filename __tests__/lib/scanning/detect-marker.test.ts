@@ -14,7 +14,7 @@ describe('detectMarker', () => {
     expect(detectAmong()).toBeNull();
   });
 
-  it('returns the marker nearest the centre', () => {
+  it('returns the marker nearest the center', () => {
     expect(detectAmong(createMarker(3, 240, 160), createMarker(11, 350, 260))).toBe(11);
   });
 

@@ -20,7 +20,7 @@ describe('mergeRow', () => {
     expect(getValues(merged)).toEqual([null, 50, 1, 45, 80, null]);
   });
 
-  it('matches a repeated card by its neighbours when its twin is removed', () => {
+  it('matches a repeated card by its neighbors when the other copy is removed', () => {
     const merged = mergeRow(blocks, ['start', 'turn_left', 'forward', 'end']);
 
     expect(getValues(merged)).toEqual([null, 45, 80, null]);
