@@ -1,5 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
 import { useStore } from 'zustand';
+import { detectMarkers } from '@/lib/aruco/detect-markers';
 import type { MarkerCameraProps } from '@/lib/scanning/camera-service';
 import type { FrameGeometry } from '@/lib/scanning/preview-geometry';
 import type { CameraControlsStore } from './camera-controls';
@@ -37,7 +38,7 @@ export function FakeMarkerCamera<Detection>({
   return (
     <>
       <TableView cards={cards} isTorchOn={isTorchOn} />
-      <CardTray controls={controls} />
+      <CardTray controls={controls} isRowMode={detect === detectMarkers} />
     </>
   );
 }

@@ -28,7 +28,7 @@ const FOREIGN_CARD_DEF: CardDef = {
   barcode: 'ABC-12',
 };
 const HELD_CARD_ROTATION_DEGREES = -7;
-/** Distance between the centres of neighbouring cards, in card widths or heights. */
+/** Distance between the centers of neighboring cards, in card widths or heights. */
 const CARD_PITCH = 1.08;
 /** Repeats along a row, so that the cards look as if laid by hand. */
 const CARD_ROTATIONS_DEGREES = [-2, 1.5, 0, 2.5, -1];

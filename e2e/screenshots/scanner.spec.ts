@@ -34,6 +34,13 @@ test('waiting for a card', async ({ page }) => {
   await saveScreenshot(page, 'scanner-waiting');
 });
 
+for (const mode of ['card', 'row']) {
+  test(`the dev card tray in ${mode} mode`, async ({ page }) => {
+    await openScanner(page, mode, { camera: { isTrayVisible: true } });
+    await saveScreenshot(page, `scanner-tray-${mode}`);
+  });
+}
+
 test('card added', async ({ page }) => {
   await openScanner(page, 'card');
   await showCardsFor(page, 1000, ['forward']);
@@ -60,7 +67,7 @@ test('barcode added', async ({ page }) => {
 test('unknown card', async ({ page }) => {
   await openScanner(page, 'card');
   await showCards(page, [FOREIGN_CARD]);
-  await saveScreenshot(page, 'scanner-unrecognised');
+  await saveScreenshot(page, 'scanner-unknown');
 });
 
 test('block limit', async ({ page }) => {
