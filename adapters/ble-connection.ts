@@ -43,7 +43,7 @@ async function cancelConnection(manager: BleManager, deviceId: string): Promise<
   await manager.cancelDeviceConnection(deviceId).catch(() => undefined);
 }
 
-async function connectDevice(
+async function connectWithRetry(
   manager: BleManager,
   deviceId: string,
   signal: AbortSignal,
@@ -88,7 +88,7 @@ function monitorConnection(
     }),
   ];
 
-  async function disconnect(): Promise<void> {
+  async function disconnectDevice(): Promise<void> {
     if (!isOpen) return;
     isOpen = false;
     subscriptions.forEach((subscription) => subscription.remove());
@@ -97,11 +97,11 @@ function monitorConnection(
 
   function handleLinkLoss(): void {
     if (!isOpen) return;
-    void disconnect();
+    void disconnectDevice();
     onLinkLoss();
   }
 
-  async function write(bytes: Uint8Array): Promise<void> {
+  async function writeBytes(bytes: Uint8Array): Promise<void> {
     try {
       await manager.writeCharacteristicWithResponseForDevice(
         deviceId,
@@ -115,7 +115,7 @@ function monitorConnection(
     }
   }
 
-  return { write, disconnect };
+  return { writeBytes, disconnectDevice };
 }
 
 export async function openBleConnection(
@@ -127,7 +127,7 @@ export async function openBleConnection(
   const cancelAttempt = (): void => void cancelConnection(manager, deviceId);
   signal.addEventListener('abort', cancelAttempt);
   try {
-    await connectDevice(manager, deviceId, signal);
+    await connectWithRetry(manager, deviceId, signal);
     await manager.discoverAllServicesAndCharacteristicsForDevice(deviceId);
     const mtu = await negotiateLink(manager, deviceId);
     throwIfAborted(signal, deviceId);

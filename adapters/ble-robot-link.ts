@@ -42,6 +42,6 @@ export function createBleRobotLink(): RobotLink {
         .catch(() => onError('failed'));
       return () => void getManager().stopDeviceScan();
     },
-    connect: (deviceId, options) => openBleConnection(getManager(), deviceId, options),
+    connectDevice: (deviceId, options) => openBleConnection(getManager(), deviceId, options),
   };
 }

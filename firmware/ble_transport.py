@@ -49,17 +49,19 @@ class BleTransport:
         # The default buffer holds 20 bytes and silently truncates a longer write.
         self._ble.gatts_set_buffer(self._command_handle, PREFERRED_MTU - ATT_HEADER_SIZE)
 
-    def start(self, on_command: Callable[[bytes], None], on_disconnect: Callable[[], None]) -> None:
+    def start_server(
+        self, on_command: Callable[[bytes], None], on_disconnect: Callable[[], None]
+    ) -> None:
         self._on_command = on_command
         self._on_disconnect = on_disconnect
         self._ble.irq(self._handle_irq)
         self._start_advertising()
 
-    def send(self, data: bytes) -> None:
+    def send_data(self, data: bytes) -> None:
         self._backlog += data
-        self.flush()
+        self.flush_backlog()
 
-    def flush(self) -> None:
+    def flush_backlog(self) -> None:
         """Notifies as much of the backlog as the BLE stack accepts. The rest is kept in order."""
         payload_size = self._mtu - ATT_HEADER_SIZE
         while self._backlog and self._connection is not None:

@@ -173,5 +173,5 @@ class Board:
         if self._watchdog is not None:
             self._watchdog.feed()
 
-    def reset(self) -> None:
+    def reset_hardware(self) -> None:
         machine.reset()

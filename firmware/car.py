@@ -1,4 +1,4 @@
-"""The module that programs import. Distances are in centimetres and angles in degrees."""
+"""The module that programs import. Distances are in centimeters and angles in degrees."""
 
 import config
 from arguments import check_angle, check_count, check_distance, check_number, check_option
@@ -27,8 +27,8 @@ def bind_run(drivetrain: Drivetrain, signals: Signals, reporter: Reporter) -> No
 
 
 def start_program() -> None:
-    _drivetrain.reset()
-    _signals.reset()
+    _drivetrain.reset_state()
+    _signals.reset_state()
 
 
 def end_program() -> None:

@@ -40,7 +40,7 @@ class Drivetrain:
         self._heading = 0.0
         self._is_driving = False
 
-    def reset(self) -> None:
+    def reset_state(self) -> None:
         self.stop_driving()
         self.mode = None
         self._speed = DEFAULT_SPEED
@@ -84,7 +84,7 @@ class Drivetrain:
     def drive_arc(self, radius_cm: float, angle: float) -> None:
         """Drives along a circle. A negative `angle` curves left."""
         ratio = math.copysign(WHEEL_TRACK_CM / 2 / radius_cm, angle)
-        # The car's centre slows down when the outer wheel would exceed full power.
+        # The car's center slows down when the outer wheel would exceed full power.
         speed = min(self._speed, 100 / (1 + abs(ratio)))
         duration_us = get_drive_duration_us(radius_cm * math.radians(abs(angle)), speed)
         self._move(speed * (1 + ratio), speed * (1 - ratio), duration_us)

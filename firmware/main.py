@@ -19,7 +19,7 @@ def main() -> None:
         stop_all_outputs(board)
     except BaseException as error:
         sys.print_exception(error)  # type: ignore[attr-defined]
-        board.reset()
+        board.reset_hardware()
 
 
 main()

@@ -18,7 +18,7 @@ class Runtime:
         self._board = board
         self._session = Session(board, transport)
         self._executing_run: Run | None = None
-        transport.start(self._session.handle_command, self._session.handle_disconnect)
+        transport.start_server(self._session.handle_command, self._session.handle_disconnect)
         board.start_timer(TICK_PERIOD_MS, self._handle_tick)
 
     def execute_next_run(self) -> None:
@@ -35,7 +35,7 @@ class Runtime:
     def _handle_tick(self) -> None:
         self._session.handle_tick()
         if self._has_exit_timed_out():
-            self._board.reset()
+            self._board.reset_hardware()
         # A native loop blocks this callback, and so the watchdog resets the board.
         self._board.feed_watchdog()
 

@@ -57,7 +57,7 @@ class Session:
 
     def handle_tick(self) -> None:
         """Sends queued reports, and checks the button and the timeouts."""
-        self._transport.flush()
+        self._transport.flush_backlog()
         if not self._transport.has_backlog():
             self._forward_reports()
         run = self._reported_run
@@ -121,7 +121,7 @@ class Session:
     def _send_report(self, report: str) -> None:
         if is_status(report):
             self._status = report
-        self._transport.send(report.encode() + b"\n")
+        self._transport.send_data(report.encode() + b"\n")
 
     def _has_elapsed(self, start_ticks_us: int, duration_us: int) -> bool:
         return time.ticks_diff(self._board.get_ticks_us(), start_ticks_us) >= duration_us

@@ -27,7 +27,7 @@ class Signals:
         self._color = DEFAULT_COLOR
         self._are_lights_on = False
 
-    def reset(self) -> None:
+    def reset_state(self) -> None:
         self._color = DEFAULT_COLOR
         self.switch_lights(is_on=False)
 

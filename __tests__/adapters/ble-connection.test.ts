@@ -84,7 +84,7 @@ describe('bytes', () => {
   it('writes base64 with response', async () => {
     const connection = await openConnection();
 
-    await connection.write(Uint8Array.of(0x00, 0xc3, 0xff));
+    await connection.writeBytes(Uint8Array.of(0x00, 0xc3, 0xff));
 
     expect(manager.writeCharacteristicWithResponseForDevice).toHaveBeenCalledWith(
       DEVICE_ID,
@@ -109,7 +109,7 @@ describe('bytes', () => {
       createBleError(BleErrorCode.CharacteristicWriteFailed),
     );
 
-    await expect(connection.write(Uint8Array.of(1))).rejects.toMatchObject({ errorCode: 401 });
+    await expect(connection.writeBytes(Uint8Array.of(1))).rejects.toMatchObject({ errorCode: 401 });
     expect(onLinkLoss).not.toHaveBeenCalled();
   });
 });
@@ -119,7 +119,7 @@ describe('link loss', () => {
   const signals = {
     write: (connection) => {
       manager.writeCharacteristicWithResponseForDevice.mockRejectedValue(lossError);
-      return connection.write(Uint8Array.of(1)).catch(() => undefined);
+      return connection.writeBytes(Uint8Array.of(1)).catch(() => undefined);
     },
     monitor: () => manager.emitEvent('monitor', lossError, null),
     disconnect: () => manager.emitEvent('disconnect', null, { id: DEVICE_ID }),
@@ -139,7 +139,7 @@ describe('link loss', () => {
   it('is not reported after the app disconnects', async () => {
     const connection = await openConnection();
 
-    await connection.disconnect();
+    await connection.disconnectDevice();
     for (const raiseSignal of Object.values(signals)) await raiseSignal(connection);
 
     expect(onLinkLoss).not.toHaveBeenCalled();

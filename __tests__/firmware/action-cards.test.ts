@@ -18,7 +18,7 @@ it('Lights turns the lights on in white, and Lights Off turns them off', () => {
 });
 
 describe('Light Color', () => {
-  it('turns the lights on, and Lights keeps its colour', () => {
+  it('turns the lights on, and Lights keeps its color', () => {
     expect(getLightTimeline(['light_color', 'lights_off', 'lights'])).toEqual([
       [50, RED],
       [100, OFF],
@@ -26,7 +26,7 @@ describe('Light Color', () => {
     ]);
   });
 
-  it('shows a different colour for each option of the card', () => {
+  it('shows a different color for each option of the card', () => {
     const { options } = getCard('light_color').params[0];
 
     const timeline = getLightTimeline(options.map((color) => ['light_color', { color }]));
@@ -45,7 +45,7 @@ describe('Blink', () => {
     ]);
   });
 
-  it('leaves the lights on in their colour if they were on', () => {
+  it('leaves the lights on in their color if they were on', () => {
     expect(getLightTimeline(['light_color', ['blink', { blinkCount: 1 }]])).toEqual([
       [50, RED],
       [100, OFF],

@@ -17,7 +17,7 @@ class Fixture:
         self.transport = BleTransport(b"\xe6\x61\x0b\x3a")
         self.radio = bluetooth.radio
         self.radio.on_notification = self.notifications.append
-        self.transport.start(on_command or self.commands.append, self._count_disconnect)
+        self.transport.start_server(on_command or self.commands.append, self._count_disconnect)
         if mtu is not None:
             self.radio.connect_central(CENTRAL, mtu)
 
@@ -65,7 +65,7 @@ def test_splits_notifications_at_the_negotiated_mtu():
     for mtu, expected_sizes in ((23, [20] * 15), (185, [182, 118]), (517, [244, 56])):
         fixture = Fixture(mtu)
 
-        fixture.transport.send(bytes(300))
+        fixture.transport.send_data(bytes(300))
 
         assert_equal([len(payload) for payload in fixture.notifications], expected_sizes)
 
@@ -73,12 +73,12 @@ def test_splits_notifications_at_the_negotiated_mtu():
 def test_forgets_the_mtu_and_the_backlog_of_the_previous_connection():
     fixture = Fixture(mtu=247)
     fixture.radio.is_congested = True
-    fixture.transport.send(b"STEP 1\n")
+    fixture.transport.send_data(b"STEP 1\n")
     fixture.radio.disconnect_central(CENTRAL)
     fixture.radio.is_congested = False
     fixture.radio.connect_central(CENTRAL)
 
-    fixture.transport.send(bytes(30))
+    fixture.transport.send_data(bytes(30))
 
     assert_equal(fixture.notifications, [bytes(20), bytes(10)])
 
@@ -86,11 +86,11 @@ def test_forgets_the_mtu_and_the_backlog_of_the_previous_connection():
 def test_sends_refused_notifications_later_and_in_order():
     fixture = Fixture()
     fixture.radio.is_congested = True
-    fixture.transport.send(b"STEP 1\n")
-    fixture.transport.send(b"DONE\n")
+    fixture.transport.send_data(b"STEP 1\n")
+    fixture.transport.send_data(b"DONE\n")
     fixture.radio.is_congested = False
 
-    fixture.transport.flush()
+    fixture.transport.flush_backlog()
 
     assert_equal(fixture.notifications, [b"STEP 1\nDONE\n"])
 

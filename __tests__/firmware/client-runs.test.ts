@@ -29,7 +29,7 @@ function removeRepeatedSteps(steps) {
   return steps.filter((step, index) => step !== 0 && step !== steps[index - 1]);
 }
 
-// The *-cards suites assert each card's behaviour on a direct run. This carries it over the link.
+// The *-cards suites assert each card's behavior on a direct run. This carries it over the link.
 it.each(CARDS)('$label gives the steps and outputs of a direct run', async (card) => {
   const code = generateProgram(getSpecsForCard(card));
   const expected = runOnFirmware(code, { stopAtMs: 3200 });

@@ -3,7 +3,7 @@ import { buildWall, roundPose, runCards } from '@/test/firmware/run-cards';
 import { runOnFirmware } from '@/test/firmware/run-on-firmware';
 
 describe('Start', () => {
-  it('resets the speed, lights, light colour, mode and heading', () => {
+  it('resets the speed, lights, light color, mode and heading', () => {
     const { events, pose } = runOnFirmware(
       [
         'import car',

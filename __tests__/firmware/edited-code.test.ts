@@ -45,11 +45,11 @@ describe('errors', () => {
     expect(
       getReports(
         'text = "flat"',
-        'class Tyre(Exception):',
+        'class Tire(Exception):',
         '  def __str__(self): return text',
-        'raise Tyre',
+        'raise Tire',
       ),
-    ).toEqual(['ERR 4 Tyre: flat']);
+    ).toEqual(['ERR 4 Tire: flat']);
   });
 
   it('accepts 20 levels of indentation', () => {

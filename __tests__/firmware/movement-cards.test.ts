@@ -39,7 +39,7 @@ describe('Arc', () => {
     expect(roundPose(runCards([['arc', { direction }]]).pose)).toEqual(expectedPose);
   });
 
-  it('moves the centre of the car at the drive speed', () => {
+  it('moves the center of the car at the drive speed', () => {
     expect(runCards(['arc']).durationMs).toBeCloseTo(50 + (10 * Math.PI * 1000) / 15, 1);
   });
 

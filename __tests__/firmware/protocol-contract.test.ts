@@ -21,7 +21,7 @@ function createFakeLink() {
 async function openConnection(link) {
   const lineBuffer = createLineBuffer();
   const reports: string[] = [];
-  const pendingConnection = link.connect(FAKE_CARS[0].deviceId, {
+  const pendingConnection = link.connectDevice(FAKE_CARS[0].deviceId, {
     signal: new AbortController().signal,
     onNotification: (bytes) => reports.push(...lineBuffer.appendBytes(bytes)),
     onLinkLoss: () => {},
@@ -36,18 +36,18 @@ async function openConnection(link) {
   }
 
   function writeText(text, durationMs = 500) {
-    void connection.write(encodeText(text));
+    void connection.writeBytes(encodeText(text));
     return readReports(durationMs);
   }
 
   function writeChunk(offset, text) {
-    void connection.write(encodeCommand({ type: 'program', offset, bytes: encodeText(text) }));
+    void connection.writeBytes(encodeCommand({ type: 'program', offset, bytes: encodeText(text) }));
     return readReports(40);
   }
 
   async function uploadProgram(code) {
     for (const chunk of splitProgram(encodeText(code), connection.mtu)) {
-      void connection.write(encodeCommand(chunk));
+      void connection.writeBytes(encodeCommand(chunk));
     }
     await readReports(40);
   }

@@ -31,7 +31,7 @@ interface DrivePadProps {
   onDeflect: (deflection: Deflection) => void;
 }
 
-/** A knob that follows one finger and returns to the centre on release. */
+/** A knob that follows one finger and returns to the center on release. */
 export function DrivePad({ variant, height, testID, onDeflect }: DrivePadProps): ReactElement {
   const [deflection, setDeflection] = useState(NO_DEFLECTION);
   const isJoystick = variant === 'joystick';

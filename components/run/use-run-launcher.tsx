@@ -1,4 +1,4 @@
-import { router, type Href } from 'expo-router';
+import { router } from 'expo-router';
 import Bluetooth from 'lucide-react-native/icons/bluetooth';
 import Route from 'lucide-react-native/icons/route';
 import { useState, type ReactElement } from 'react';
@@ -18,7 +18,8 @@ interface RunLauncher {
   sheet: ReactElement;
 }
 
-export function useRunLauncher(program: Program): RunLauncher {
+/** With `onTestDrive`, the sheet also offers Test drive for a block program. */
+export function useRunLauncher(program: Program, onTestDrive?: () => void): RunLauncher {
   const { t } = useTranslation();
   const { run } = useStores();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -29,9 +30,14 @@ export function useRunLauncher(program: Program): RunLauncher {
     if (result === 'no-robot') setIsSheetOpen(true);
   }
 
-  function leaveSheet(href: Href): void {
+  function openConnect(): void {
     setIsSheetOpen(false);
-    router.navigate(href);
+    router.navigate(`/connect?runProgramId=${program.id}`);
+  }
+
+  function openTestDrive(): void {
+    setIsSheetOpen(false);
+    onTestDrive?.();
   }
 
   const sheet = (
@@ -45,17 +51,13 @@ export function useRunLauncher(program: Program): RunLauncher {
         <Text className="mb-1 text-lg leading-6 text-muted-foreground">
           {t(`run.noRobot.message.${program.source}`)}
         </Text>
-        <Button
-          label={t('run.connect')}
-          icon={Bluetooth}
-          onPress={() => leaveSheet(`/connect?runProgramId=${program.id}`)}
-        />
-        {program.source === 'blocks' && (
+        <Button label={t('run.connect')} icon={Bluetooth} onPress={openConnect} />
+        {onTestDrive && program.source === 'blocks' && (
           <Button
             label={t('run.testDrive')}
             icon={Route}
             variant="secondary"
-            onPress={() => leaveSheet(`/program/${program.id}/test-drive`)}
+            onPress={openTestDrive}
           />
         )}
       </View>

@@ -16,7 +16,7 @@ export function DriveControls({ store }: { store: TestDriveStore }): ReactElemen
   const phase = useStore(store, (state) => state.phase);
   const rate = useStore(store, (state) => state.playbackRate);
   const isRemote = useStore(store, (state) => state.remoteMode !== null);
-  const { play, pause, playStep, restart, setPlaybackRate } = store.getState();
+  const { playDrive, pauseDrive, playStep, restartDrive, setPlaybackRate } = store.getState();
   const isPlaying = phase === 'playing';
   const nextRate = rate === 1 ? 4 : 1;
 
@@ -34,7 +34,7 @@ export function DriveControls({ store }: { store: TestDriveStore }): ReactElemen
         icon={RotateCcw}
         label={t('simulator.restart')}
         isDisabled={phase === 'ready'}
-        onPress={restart}
+        onPress={restartDrive}
       />
       <ToolButton
         icon={StepForward}
@@ -47,7 +47,7 @@ export function DriveControls({ store }: { store: TestDriveStore }): ReactElemen
         icon={isPlaying ? Pause : Play}
         label={t(isPlaying ? 'simulator.pause' : 'simulator.play')}
         isCompact
-        onPress={isPlaying ? pause : play}
+        onPress={isPlaying ? pauseDrive : playDrive}
         className="ml-1 w-2/5"
       />
     </View>

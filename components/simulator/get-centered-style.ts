@@ -1,6 +1,6 @@
 import type { ViewStyle } from 'react-native';
 
-/** Centres a square view on its parent's top left corner, so a translation sets its centre. */
+/** Centers a square view on its parent's top left corner, so a translation sets its center. */
 export function getCenteredStyle(size: number): ViewStyle {
   return {
     position: 'absolute',

@@ -4,23 +4,24 @@ import type { TestDriveState, TestDriveStore } from '@/lib/simulator/test-drive-
 
 /**
  * Mirrors a part of the store in a shared value, so that its changes cause no React render.
- * `animate` returns the animation to a new value. Both functions must keep their identity.
+ * `animateValue` returns the animation to a new value. Both functions must keep their identity.
  */
 export function useDriveValue<Value>(
   store: TestDriveStore,
-  select: (state: TestDriveState) => Value,
-  animate?: (value: Value, state: TestDriveState) => Value,
+  selectValue: (state: TestDriveState) => Value,
+  animateValue?: (value: Value, state: TestDriveState) => Value,
 ): SharedValue<Value> {
-  const sharedValue = useSharedValue(select(store.getState()));
+  const sharedValue = useSharedValue(selectValue(store.getState()));
 
   useEffect(() => {
     // The store may have changed between the render and this effect.
-    sharedValue.set(select(store.getState()));
+    sharedValue.set(selectValue(store.getState()));
     return store.subscribe((state, previousState) => {
-      const value = select(state);
-      if (value !== select(previousState)) sharedValue.set(animate?.(value, state) ?? value);
+      const value = selectValue(state);
+      if (value !== selectValue(previousState))
+        sharedValue.set(animateValue?.(value, state) ?? value);
     });
-  }, [store, select, animate, sharedValue]);
+  }, [store, selectValue, animateValue, sharedValue]);
 
   return sharedValue;
 }

@@ -68,7 +68,7 @@ export function createFakeConnection(
   return {
     mtu,
     car,
-    write: (bytes) => {
+    writeBytes: (bytes) => {
       // Like the real characteristic, the fake truncates an oversized write silently.
       const command = decodeCommand(bytes.slice(0, payloadSize));
       log.writes.push(
@@ -85,7 +85,7 @@ export function createFakeConnection(
         }),
       );
     },
-    disconnect: () => {
+    disconnectDevice: () => {
       if (isOpen) log.writes.push('(disconnect)');
       closeLink();
       return Promise.resolve();

@@ -86,7 +86,7 @@ export function createFakeRobotLink(): FakeRobotLink {
         scanListeners = undefined;
       };
     },
-    connect: (deviceId, options) =>
+    connectDevice: (deviceId, options) =>
       new Promise((resolve, reject) => {
         const state = controls.getState();
         const isReachable = getReachableCars(state).some((car) => car.deviceId === deviceId);

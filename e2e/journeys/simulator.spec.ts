@@ -4,7 +4,7 @@ import { expect, getButton, openApp, test } from '../support/app';
 
 const SQUARE = buildProgram(['start', 'repeat', 'forward', 'turn_right', 'end', 'end']);
 
-/** The centre of the drawn car, in squares from its position at the first call. */
+/** The center of the drawn car, in squares from its position at the first call. */
 async function trackCar(page) {
   const getCenter = async () => {
     const { x, y, width, height } = await page.getByTestId('mat-car').boundingBox();

@@ -122,6 +122,17 @@ test('remote control', async ({ page }) => {
   await captureState(page, 'You drive!', 'run-levers');
 });
 
+test('a failed upload', async ({ page }) => {
+  await openRun(page, SQUARE);
+  await expect(getButton(page, 'Run')).toBeVisible();
+  await expect
+    .poll(() => page.evaluate(() => standIns.robotLink.getLog().writes))
+    .toContain('IDENTIFY');
+  await setControls(page, { refusedWriteCount: 2 });
+  await getButton(page, 'Run').click();
+  await captureState(page, 'Error', 'run-upload-failed');
+});
+
 test('an unfinished program', async ({ page }) => {
   await openRun(page, buildProgram(['start', 'forward']));
   await expect(getButton(page, 'Fix it')).toBeVisible();

@@ -16,13 +16,13 @@ export interface RobotClient {
   setDriveSpeeds: (left: number, right: number) => void;
   identifyRobot: () => void;
   /** Writes `STOP`, then closes the connection. Never rejects. */
-  disconnect: () => Promise<void>;
+  disconnectDevice: () => Promise<void>;
 }
 
 interface ClientOptions {
   /** Aborting rejects a pending attempt. */
   signal: AbortSignal;
-  /** Called once if an established connection ends for any reason except `disconnect`. */
+  /** Called once if an established connection ends for any reason except `disconnectDevice`. */
   onConnectionLost: () => void;
 }
 
@@ -34,7 +34,7 @@ interface ProtocolEndpoint {
 }
 
 function createEndpoint(connection: RobotConnection, onLost: () => void): ProtocolEndpoint {
-  const writeQueue = createWriteQueue(connection.write, () =>
+  const writeQueue = createWriteQueue(connection.writeBytes, () =>
     closeConnection(session?.getPhase() === 'uploading' ? 'upload-failed' : 'link-lost'),
   );
   let session: RunSession | undefined;
@@ -53,7 +53,7 @@ function createEndpoint(connection: RobotConnection, onLost: () => void): Protoc
   function closeConnection(reason: CloseReason): void {
     if (isClosed) return;
     endProtocol(reason);
-    void connection.disconnect();
+    void connection.disconnectDevice();
     onLost();
   }
 
@@ -78,12 +78,12 @@ function createEndpoint(connection: RobotConnection, onLost: () => void): Protoc
     identifyRobot: () => {
       if (!isClosed) writeQueue.enqueueCommand({ type: 'identify' });
     },
-    disconnect: async () => {
+    disconnectDevice: async () => {
       if (isClosed) return;
       endProtocol('requested');
       writeQueue.enqueueCommand({ type: 'stop' });
       await writeQueue.waitUntilIdle();
-      await connection.disconnect();
+      await connection.disconnectDevice();
     },
   };
 
@@ -97,7 +97,7 @@ function createEndpoint(connection: RobotConnection, onLost: () => void): Protoc
 
 /** Connects to the robot and resolves once it has answered the handshake. */
 export async function connectRobotClient(
-  link: Pick<RobotLink, 'connect'>,
+  link: Pick<RobotLink, 'connectDevice'>,
   deviceId: string,
   { signal, onConnectionLost }: ClientOptions,
 ): Promise<RobotClient> {
@@ -106,7 +106,7 @@ export async function connectRobotClient(
   let endpoint: ProtocolEndpoint | null = null;
   let isEstablished = false;
 
-  const connection = await link.connect(deviceId, {
+  const connection = await link.connectDevice(deviceId, {
     signal,
     onNotification: (bytes) => {
       for (const line of lineBuffer.appendBytes(bytes)) {

@@ -14,7 +14,7 @@ export const DISCONNECTED: ConnectionState = { phase: 'disconnected' };
 interface RobotConnector {
   /**
    * Replaces the current connection or attempt, and resolves true if the new one is established.
-   * A failure leaves `failureState`; a cancelled attempt changes nothing.
+   * A failure leaves `failureState`; a canceled attempt changes nothing.
    */
   openConnection: (robot: RobotIdentity, failureState: ConnectionState) => Promise<boolean>;
   /** Cancels the attempt, or writes `STOP` and disconnects. */
@@ -31,7 +31,7 @@ export function createRobotConnector(
 
   function releaseLink(): Promise<null> {
     controller.abort();
-    return latestAttempt.then((client) => client?.disconnect()).then(() => null);
+    return latestAttempt.then((client) => client?.disconnectDevice()).then(() => null);
   }
 
   return {

@@ -23,7 +23,7 @@ export interface ConnectOptions {
   /** Aborting rejects a pending attempt. It has no effect on an established connection. */
   signal: AbortSignal;
   onNotification: (bytes: Uint8Array) => void;
-  /** Called at most once, only after `connect` resolved, and never because of `disconnect`. */
+  /** Called at most once, only after `connectDevice` resolved, and never because of `disconnectDevice`. */
   onLinkLoss: () => void;
 }
 
@@ -31,9 +31,9 @@ export interface RobotConnection {
   /** The negotiated ATT MTU. */
   mtu: number;
   /** Resolves when the robot acknowledges the write. It has no timeout and no queue. */
-  write: (bytes: Uint8Array) => Promise<void>;
+  writeBytes: (bytes: Uint8Array) => Promise<void>;
   /** Never rejects. */
-  disconnect: () => Promise<void>;
+  disconnectDevice: () => Promise<void>;
 }
 
 /** Carries bytes to and from a robot. The protocol above it is in `robot-client.ts`. */
@@ -49,5 +49,5 @@ export interface RobotLink {
   /** Returns the function that stops the scan. Only one scan may be active. */
   startScan: (listeners: ScanListeners) => () => void;
   /** Rejects if the robot does not answer within `CONNECT_TIMEOUT_MS`. */
-  connect: (deviceId: string, options: ConnectOptions) => Promise<RobotConnection>;
+  connectDevice: (deviceId: string, options: ConnectOptions) => Promise<RobotConnection>;
 }

@@ -18,6 +18,8 @@ interface RobotScanner {
   /** Replaces any current scan with one of `SCAN_DURATION_MS`, delayed if Android would refuse. */
   startScan: () => void;
   stopScan: () => void;
+  /** Ends the current scan, if any, as though its duration had elapsed. */
+  finishScan: () => void;
 }
 
 export function createRobotScanner(link: RobotLink, listeners: ScannerListeners): RobotScanner {
@@ -73,5 +75,8 @@ export function createRobotScanner(link: RobotLink, listeners: ScannerListeners)
       cancelScan = () => clearTimeout(delayTimer);
     },
     stopScan,
+    finishScan: () => {
+      if (cancelScan) endScan('finished');
+    },
   };
 }

@@ -81,7 +81,7 @@ export function createRobotStore({ robotLink, system, settings }: RobotDependenc
   }
 
   /** Starts the scan or the reconnection that was waiting for the adapter. */
-  function startWaitingWork(): void {
+  function startPendingOperation(): void {
     const { adapterState, scanPhase, connection } = store.getState();
     const { robot } = settings.getState();
     if (adapterState !== 'on') return scanner.stopScan();
@@ -97,14 +97,14 @@ export function createRobotStore({ robotLink, system, settings }: RobotDependenc
   }
 
   function activateBluetooth(): void {
-    if (isWatchingAdapter) return startWaitingWork();
+    if (isWatchingAdapter) return startPendingOperation();
     isWatchingAdapter = true;
     robotLink.watchAdapterState((adapterState) => {
       if (adapterState === store.getState().adapterState) return;
       // A scan that ended for any reason starts again when the adapter comes back.
       const scanPhase = store.getState().scanPhase === 'idle' ? 'idle' : 'scanning';
       store.setState({ adapterState, scanPhase });
-      startWaitingWork();
+      startPendingOperation();
     });
   }
 
@@ -137,6 +137,8 @@ export function createRobotStore({ robotLink, system, settings }: RobotDependenc
   });
   system.subscribeToAppActivity((activity) => {
     if (activity === 'active') void resumeBluetooth();
+    // Timers pause in the background, so the radio would otherwise scan until the app returns.
+    if (activity === 'background') scanner.finishScan();
   });
 
   return store;

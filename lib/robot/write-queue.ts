@@ -22,10 +22,13 @@ export interface WriteQueue {
   waitUntilIdle: () => Promise<void>;
 }
 
-function writeWithTimeout(write: RobotConnection['write'], command: Command): Promise<boolean> {
+function writeWithTimeout(
+  writeBytes: RobotConnection['writeBytes'],
+  command: Command,
+): Promise<boolean> {
   return new Promise((resolve) => {
     const timer = setTimeout(() => resolve(false), WRITE_TIMEOUT_MS);
-    void write(encodeCommand(command))
+    void writeBytes(encodeCommand(command))
       .then(
         () => resolve(true),
         () => resolve(false),
@@ -40,7 +43,7 @@ function writeWithTimeout(write: RobotConnection['write'], command: Command): Pr
  * because the next one replaces it.
  */
 export function createWriteQueue(
-  write: RobotConnection['write'],
+  writeBytes: RobotConnection['writeBytes'],
   onFailure: () => void,
 ): WriteQueue {
   let waitingWrites: QueuedWrite[] = [];
@@ -56,7 +59,7 @@ export function createWriteQueue(
   async function attemptWrite(queuedWrite: QueuedWrite): Promise<void> {
     isInFlightWriteDropped = false;
     queuedWrite.onStart?.();
-    const isAcknowledged = await writeWithTimeout(write, queuedWrite.command);
+    const isAcknowledged = await writeWithTimeout(writeBytes, queuedWrite.command);
     if (isInFlightWriteDropped) return;
 
     if (isAcknowledged) {

@@ -7,7 +7,7 @@ export const CAR_RADIUS_CM = 6;
 const HALF_BOX_CM = CELL_SIZE_CM / 2;
 const SENSOR_STEPS_PER_CM = 1000;
 
-/** Whether a car centred at `point` overlaps the box that fills `cell`. */
+/** Whether a car centered at `point` overlaps the box that fills `cell`. */
 export function isOverlappingBox(point: Point, cell: Cell): boolean {
   const center = getCellCenter(cell);
   const gapX = Math.max(0, Math.abs(point.x - center.x) - HALF_BOX_CM);

@@ -118,7 +118,7 @@ export function* driveBackward(car: Car, distanceCm: number): Routine {
 /** Drives along a circle. A negative `angle` curves left. */
 export function* driveArc(car: Car, radiusCm: number, angle: number): Routine {
   const ratio = (Math.sign(angle) * HALF_WHEEL_TRACK_CM) / radiusCm;
-  // The car's centre slows down when the outer wheel would exceed full power.
+  // The car's center slows down when the outer wheel would exceed full power.
   const speed = Math.min(car.speed, 100 / (1 + Math.abs(ratio)));
   const durationUs = getDriveDurationUs(radiusCm * convertToRadians(Math.abs(angle)), speed);
   yield* runMotors(car, { left: speed * (1 + ratio), right: speed * (1 - ratio) }, durationUs);

@@ -2,7 +2,7 @@ import type { Point } from './kinematics';
 
 export const CELL_SIZE_CM = 15;
 
-/** A square of the mat. The car starts at the centre of column 0, row 0, facing row 1. */
+/** A square of the mat. The car starts at the center of column 0, row 0, facing row 1. */
 export interface Cell {
   column: number;
   row: number;

@@ -3,7 +3,7 @@ export const FULL_SPEED_CM_PER_SECOND = 30;
 export const FULL_SPEED_DEGREES_PER_SECOND = 240;
 export const US_PER_SECOND = 1_000_000;
 
-/** Centimetres from the start point: `x` to the right of the start heading, `y` along it. */
+/** Centimeters from the start point: `x` to the right of the start heading, `y` along it. */
 export interface Point {
   x: number;
   y: number;

@@ -30,7 +30,11 @@ export interface Simulation {
    * steps. It returns early after a `step-limit`, `collision` or `done` event; the last two end
    * the simulation.
    */
-  advance: (durationUs: number, boxes: readonly Cell[], maxStepCount?: number) => SimulationEvent[];
+  advanceTime: (
+    durationUs: number,
+    boxes: readonly Cell[],
+    maxStepCount?: number,
+  ) => SimulationEvent[];
   /** For remote control, after a `remote` event. */
   setMotorPowers: (motorPowers: MotorPowers) => void;
   getSnapshot: () => SimulationSnapshot;
@@ -57,7 +61,7 @@ export function createSimulation(blocks: readonly Block[]): Simulation {
     return undefined;
   }
 
-  function advance(
+  function advanceTime(
     durationUs: number,
     boxes: readonly Cell[],
     maxStepCount = Infinity,
@@ -88,7 +92,7 @@ export function createSimulation(blocks: readonly Block[]): Simulation {
   }
 
   return {
-    advance,
+    advanceTime,
     setMotorPowers: (motorPowers) => {
       car.motorPowers = motorPowers;
     },

@@ -19,14 +19,14 @@ export interface TestDriveState extends DriveState {
   /** Restarts with other blocks, and keeps the boxes. `blocks` must be valid before playing. */
   loadBlocks: (blocks: readonly Block[]) => void;
   /** Starts, resumes, or after the end plays again. */
-  play: () => void;
-  pause: () => void;
+  playDrive: () => void;
+  pauseDrive: () => void;
   /** Plays to the end of the current block, or between blocks plays the next one. */
   playStep: () => void;
-  restart: () => void;
+  restartDrive: () => void;
   setPlaybackRate: (playbackRate: PlaybackRate) => void;
   /** Advances a playing drive by `elapsedMs` of real time. */
-  tick: (elapsedMs: number) => void;
+  advanceClock: (elapsedMs: number) => void;
   /** `left` and `right` are from -100 to 100. Ignored unless `remoteMode` is set. */
   driveRemotely: (left: number, right: number) => void;
   /** Adds or removes the box on `cell`. Returns null, or the reason why none was added. */
@@ -41,7 +41,7 @@ export function createTestDriveStore(initialBlocks: readonly Block[]): TestDrive
   let simulation: Simulation | null = null;
 
   return createStore<TestDriveState>((set, get) => {
-    function restart(): void {
+    function restartDrive(): void {
       simulation = null;
       set(createDriveState(get().boxes));
     }
@@ -55,37 +55,37 @@ export function createTestDriveStore(initialBlocks: readonly Block[]): TestDrive
       ...createDriveState([]),
       boxes: [],
       playbackRate: 1,
-      restart,
+      restartDrive,
 
       loadBlocks: (newBlocks) => {
         blocks = newBlocks;
-        restart();
+        restartDrive();
       },
 
-      play: () => {
-        if (hasEnded(get().phase)) restart();
+      playDrive: () => {
+        if (hasEnded(get().phase)) restartDrive();
         startPlayback(Infinity);
       },
 
-      pause: () => {
+      pauseDrive: () => {
         if (get().phase === 'playing') set({ phase: 'paused' });
       },
 
       playStep: () => {
-        if (hasEnded(get().phase)) restart();
+        if (hasEnded(get().phase)) restartDrive();
         startPlayback(get().isBetweenSteps ? 1 : 0);
       },
 
       setPlaybackRate: (playbackRate) => set({ playbackRate }),
 
-      tick: (elapsedMs) => {
+      advanceClock: (elapsedMs) => {
         const state = get();
         if (!simulation || state.phase !== 'playing') return;
         // Nobody can steer at four times the speed.
         const rate = state.remoteMode ? 1 : state.playbackRate;
         const durationUs = Math.round(Math.min(elapsedMs, MAX_TICK_MS) * 1000 * rate);
         const drive = simulation
-          .advance(durationUs, state.boxes, state.allowedStepCount)
+          .advanceTime(durationUs, state.boxes, state.allowedStepCount)
           .reduce<DriveState>((previous, event) => reduceDrive(previous, event, blocks), state);
         const snapshot = simulation.getSnapshot();
         set({ ...drive, ...snapshot, area: expandArea(state.area, getCellAt(snapshot.pose)) });

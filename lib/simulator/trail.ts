@@ -5,7 +5,7 @@ export const MAX_STROKE_COUNT = 80;
 export const MAX_STROKE_POINT_COUNT = 24;
 const TOLERANCE_CM = 0.3;
 
-/** A polyline of one colour. Only the last stroke of a trail changes. */
+/** A polyline of one color. Only the last stroke of a trail changes. */
 export interface Stroke {
   /** One more than the id of the previous stroke. */
   id: number;

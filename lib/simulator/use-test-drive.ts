@@ -15,7 +15,7 @@ function useTicker(store: TestDriveStore): void {
     let previousTimeMs = performance.now();
     const timer = setInterval(() => {
       const timeMs = performance.now();
-      store.getState().tick(timeMs - previousTimeMs);
+      store.getState().advanceClock(timeMs - previousTimeMs);
       previousTimeMs = timeMs;
     }, TICK_INTERVAL_MS);
     return () => clearInterval(timer);
@@ -24,11 +24,11 @@ function useTicker(store: TestDriveStore): void {
 
 function usePauseWhenHidden(store: TestDriveStore): void {
   const { system } = useServices();
-  useFocusEffect(useCallback(() => store.getState().pause, [store]));
+  useFocusEffect(useCallback(() => store.getState().pauseDrive, [store]));
   useEffect(
     () =>
       system.subscribeToAppActivity((activity) => {
-        if (activity !== 'active') store.getState().pause();
+        if (activity !== 'active') store.getState().pauseDrive();
       }),
     [store, system],
   );

@@ -1,4 +1,4 @@
-/** In centimetres from the start. The car starts facing +y, and +x is on its right. */
+/** In centimeters from the start. The car starts facing +y, and +x is on its right. */
 export interface Pose {
   x: number;
   y: number;

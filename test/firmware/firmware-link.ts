@@ -17,14 +17,14 @@ export interface LinkOptions {
   getWriteFault?: () => WriteFault | undefined;
 }
 
-/** The radio between the app and `car`: the `connect` of a `RobotLink`, with injected faults. */
+/** The radio between the app and `car`: the `connectDevice` of a `RobotLink`, with injected faults. */
 export function createFirmwareLink(
   car: FirmwareCar,
   { mtu = 247, getWriteFault }: LinkOptions = {},
 ) {
   let dropConnection: ((carDelayMs: number) => void) | undefined;
 
-  function connect(_deviceId: string, { onNotification, onLinkLoss }: ConnectOptions) {
+  function connectDevice(_deviceId: string, { onNotification, onLinkLoss }: ConnectOptions) {
     let isOpen = true;
 
     function transmitPacket(onArrival: () => void) {
@@ -43,7 +43,7 @@ export function createFirmwareLink(
       setTimeout(car.disconnectCentral, carDelayMs);
     }
 
-    function write(bytes: Uint8Array) {
+    function writeBytes(bytes: Uint8Array) {
       const fault = getWriteFault?.();
       if (!isOpen || fault === 'refused') return Promise.reject(new Error('Write refused.'));
       return new Promise<void>((resolve) =>
@@ -62,14 +62,14 @@ export function createFirmwareLink(
     car.connectCentral(mtu);
     const connection: RobotConnection = {
       mtu,
-      write,
-      disconnect: async () => closeConnection(LATENCY_MS),
+      writeBytes,
+      disconnectDevice: async () => closeConnection(LATENCY_MS),
     };
     return Promise.resolve(connection);
   }
 
   return {
-    connect,
+    connectDevice,
     /** The app notices at once, and the car after `carDelayMs` (its supervision timeout). */
     dropLink: (carDelayMs = 0) => dropConnection?.(carDelayMs),
   };

@@ -21,7 +21,7 @@ export function buildWall(distanceCm: number): Box {
   return { minX: -50, maxX: 50, minY, maxY: minY + 15 };
 }
 
-/** Rounds to whole centimetres and degrees. */
+/** Rounds to whole centimeters and degrees. */
 export function roundPose({ x, y, heading }: Pose): Pose {
   // Adding 0 turns -0 into 0.
   return { x: Math.round(x) + 0, y: Math.round(y) + 0, heading: Math.round(heading) % 360 };

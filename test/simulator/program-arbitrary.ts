@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import type { CardDef } from '@/lib/cards/card-def';
 import { CARDS, getCard } from '@/lib/cards/deck';
 import type { BlockSpec } from '../block-builders';
-import { simulate } from './simulate';
+import { simulateCards } from './simulate-cards';
 
 type Ranges = Record<string, { min: number; max: number }>;
 
@@ -67,9 +67,9 @@ const mode = fc.subarray(['grid_mode', 'patrol', 'dash', 'careful_mode', 'quiet_
 
 /** Appends a Repeat of `body` with the most iterations that `maxStepCount` allows, or one. */
 function appendRepeat(specs: BlockSpec[], body: BlockSpec[], maxStepCount: number): BlockSpec[] {
-  const spareStepCount = maxStepCount - simulate(specs).steps.length;
-  // `simulate` adds the steps of Start and End, and an iteration adds the step of Repeat.
-  const iterationStepCount = simulate(body).steps.length - 2 + 1;
+  const spareStepCount = maxStepCount - simulateCards(specs).steps.length;
+  // `simulateCards` adds the steps of Start and End, and an iteration adds the step of Repeat.
+  const iterationStepCount = simulateCards(body).steps.length - 2 + 1;
   const iterationCount = Math.floor(spareStepCount / iterationStepCount);
   const repeatCount = Math.max(1, Math.min(MAX_REPEAT_COUNT, iterationCount));
   return [...specs, ['repeat', { repeatCount }], ...body, 'end'];

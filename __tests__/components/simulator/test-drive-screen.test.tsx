@@ -75,7 +75,7 @@ describe('signals', () => {
     expect(feedback.playSound).not.toHaveBeenCalled();
   });
 
-  test('the colour of the lights is named', async () => {
+  test('the color of the lights is named', async () => {
     await openTestDrive([['light_color', { color: 'green' }], 'wait']);
     await playFor(300);
     expect(screen.getByText('Lights: Green')).toBeOnTheScreen();

@@ -108,10 +108,10 @@ describe('run', () => {
 
   it('disconnects when writes are acknowledged but no report arrives for 3 s', async () => {
     const link = createFakeRobotLink();
-    const { connect } = link;
+    const { connectDevice } = link;
     let isMuted = false;
-    link.connect = (deviceId, options) =>
-      connect(deviceId, {
+    link.connectDevice = (deviceId, options) =>
+      connectDevice(deviceId, {
         ...options,
         onNotification: (bytes) => isMuted || options.onNotification(bytes),
       });

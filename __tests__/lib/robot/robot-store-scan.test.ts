@@ -8,7 +8,7 @@ async function startScan(controls = {}) {
   const fixture = await launchRobotStores(controls);
   await fixture.robot.getState().startScan();
   await advanceTime(200);
-  const advertise = (fields) =>
+  const sendAdvertisement = (fields) =>
     fixture.link.sendAdvertisement({
       deviceId: 'a',
       localName: null,
@@ -17,7 +17,7 @@ async function startScan(controls = {}) {
       ...fields,
     });
   const getNames = () => fixture.robot.getState().nearbyRobots.map(({ name }) => name);
-  return { ...fixture, advertise, getNames };
+  return { ...fixture, sendAdvertisement, getNames };
 }
 
 function returnFromSettings(system) {
@@ -25,6 +25,14 @@ function returnFromSettings(system) {
   system.controls.setState({ activity: 'active' });
   return advanceTime(200);
 }
+
+it('ends the scan when the app enters the background', async () => {
+  const { robot, system } = await startScan();
+
+  system.controls.setState({ activity: 'background' });
+
+  expect(robot.getState().scanPhase).toBe('finished');
+});
 
 it('scans for 10 s', async () => {
   const { robot } = await startScan();
@@ -71,20 +79,20 @@ it('starts no scan if it was stopped while the permission prompt was open', asyn
 });
 
 it('keeps one row with the new name when later advertisements omit it', async () => {
-  const { advertise, getNames } = await startScan({ carCount: 0 });
+  const { sendAdvertisement, getNames } = await startScan({ carCount: 0 });
 
-  advertise({ cachedName: 'Old name', localName: 'Trundle 0001' });
-  advertise({});
-  advertise({ cachedName: 'Old name' });
+  sendAdvertisement({ cachedName: 'Old name', localName: 'Trundle 0001' });
+  sendAdvertisement({});
+  sendAdvertisement({ cachedName: 'Old name' });
   await advanceTime(1000);
 
   expect(getNames()).toEqual(['Trundle 0001']);
 });
 
 it('lists a robot that advertises no name', async () => {
-  const { advertise, getNames } = await startScan({ carCount: 0 });
+  const { sendAdvertisement, getNames } = await startScan({ carCount: 0 });
 
-  advertise({});
+  sendAdvertisement({});
 
   expect(getNames()).toEqual(['Trundle robot']);
 });
@@ -96,12 +104,12 @@ it('lists seven cars under different names', async () => {
 });
 
 it('keeps the row order when signal strengths change', async () => {
-  const { robot, advertise } = await startScan({ carCount: 0 });
-  advertise({ deviceId: 'a', rssi: -40 });
-  advertise({ deviceId: 'b', rssi: -90 });
+  const { robot, sendAdvertisement } = await startScan({ carCount: 0 });
+  sendAdvertisement({ deviceId: 'a', rssi: -40 });
+  sendAdvertisement({ deviceId: 'b', rssi: -90 });
 
-  advertise({ deviceId: 'b', rssi: -40 });
-  advertise({ deviceId: 'a', rssi: -90 });
+  sendAdvertisement({ deviceId: 'b', rssi: -40 });
+  sendAdvertisement({ deviceId: 'a', rssi: -90 });
   await advanceTime(1000);
 
   expect(robot.getState().nearbyRobots).toMatchObject([
@@ -111,12 +119,12 @@ it('keeps the row order when signal strengths change', async () => {
 });
 
 it('does not update the list for each repeated advertisement', async () => {
-  const { robot, advertise } = await startScan({ carCount: 0 });
-  advertise({});
+  const { robot, sendAdvertisement } = await startScan({ carCount: 0 });
+  sendAdvertisement({});
   const listener = jest.fn();
   robot.subscribe(listener);
 
-  for (let rssi = -90; rssi < -40; rssi++) advertise({ rssi });
+  for (let rssi = -90; rssi < -40; rssi++) sendAdvertisement({ rssi });
 
   expect(listener).not.toHaveBeenCalled();
 });

@@ -4,7 +4,7 @@ import { createSimulation } from '@/lib/simulator/simulation';
 import { buildBlocks } from '@/test/block-builders';
 import { runCards } from '@/test/firmware/run-cards';
 import { createProgramArbitrary } from '@/test/simulator/program-arbitrary';
-import { listSteps, simulate } from '@/test/simulator/simulate';
+import { listSteps, simulateCards } from '@/test/simulator/simulate-cards';
 
 const NEAR_BOX = { column: 0, row: 2 };
 const FAR_BOX = { column: 0, row: 5 };
@@ -36,7 +36,7 @@ test.each([
   (minStepCount, maxStepCount) => {
     fc.assert(
       fc.property(createProgramArbitrary(maxStepCount), (specs) => {
-        const simulated = simulate(specs);
+        const simulated = simulateCards(specs);
         const stepCount = simulated.steps.length;
         fc.pre(stepCount >= minStepCount && stepCount <= maxStepCount);
 
@@ -73,10 +73,10 @@ test.each([
   ['Dash', ['dash', 'go', 'repeat_until_obstacle', 'end'], [FAR_BOX]],
   ['Quiet Mode', ['quiet_mode', 'go', 'repeat_until_obstacle', 'beep', 'end'], [FAR_BOX]],
 ])('%s among boxes matches the firmware', (_, specs, boxes) => {
-  const simulated = simulate(specs, boxes);
+  const simulated = simulateCards(specs, boxes);
 
   expectSameRun(simulated, runCards(specs, { boxes: boxes.map(convertToBoardBox) }));
-  expect(simulated.pose).not.toEqual(simulate(specs, [], 60_000_000).pose);
+  expect(simulated.pose).not.toEqual(simulateCards(specs, [], 60_000_000).pose);
 });
 
 test('Wait Until Clear matches the firmware when the box is removed', () => {
@@ -84,8 +84,8 @@ test('Wait Until Clear matches the firmware when the box is removed', () => {
   const simulation = createSimulation(buildBlocks(['start', ...specs, 'end']));
 
   const events = [
-    ...simulation.advance(2_005_000, [NEAR_BOX]),
-    ...simulation.advance(10_000_000, []),
+    ...simulation.advanceTime(2_005_000, [NEAR_BOX]),
+    ...simulation.advanceTime(10_000_000, []),
   ];
 
   expectSameRun(

@@ -30,7 +30,7 @@ class ConnectedBoard(SimulatedBoard):
                 callback()
             timeout_us = self._watchdog_timeout_us
             if timeout_us is not None and self.time_us - self._feed_time_us >= timeout_us:
-                self.reset("watchdog")
+                self.reset_hardware("watchdog")
 
         self.set_alarm(period_ms * 1000, handle_alarm)
 
@@ -42,7 +42,7 @@ class ConnectedBoard(SimulatedBoard):
     def feed_watchdog(self):
         self._feed_time_us = self.time_us
 
-    def reset(self, cause="requested"):
+    def reset_hardware(self, cause="requested"):
         self.log_event("reset", cause)
         self.on_reset()
 
