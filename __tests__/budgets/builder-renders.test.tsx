@@ -1,8 +1,6 @@
-import { act } from 'expo-router/testing-library';
-import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { getRowCenterY, renderBuilder } from '@/test/builder/builder-driver';
+import { liftBlock, moveLiftedBlock, renderBuilder } from '@/test/builder/builder-driver';
 import { listRowLabels, trackRenders } from '@/test/builder/track-renders';
-import { advanceTime, pressButton } from '@/test/render-app';
+import { pressButton } from '@/test/render-app';
 
 const LARGEST_PROGRAM = ['start', 'repeat', 'forward', 'end', ...Array(195).fill('forward'), 'end'];
 
@@ -19,15 +17,10 @@ describe('the Builder at 200 blocks', () => {
 
   it('renders nothing between lift and drop', async () => {
     await renderBuilder(LARGEST_PROGRAM);
-    const getHandlers = () => getByGestureTestId('block-drag').handlers;
-    act(() => getHandlers().onStart({ y: getRowCenterY(2) }));
-    await advanceTime(100);
+    await liftBlock(2);
     const listRendered = trackRenders();
 
-    for (const position of [3, 4, 5, 6]) {
-      act(() => getHandlers().onUpdate({ y: getRowCenterY(position), translationY: 100 }));
-      await advanceTime(100);
-    }
+    for (const position of [3, 4, 5, 6]) await moveLiftedBlock(position);
 
     expect(listRendered()).toHaveLength(0);
   });

@@ -9,7 +9,7 @@ import { i18n } from '@/lib/i18n/i18n';
 import type { Services } from '@/lib/services';
 import { createStores } from '@/lib/stores';
 
-/** Assigns the colour tokens of the system's scheme to the CSS variables that class names read. */
+/** Assigns the color tokens of the system's scheme to the CSS variables that class names read. */
 function ThemeProvider({ children }: { children: ReactNode }): ReactElement {
   const colors = useThemeColors();
   const variables = useMemo(

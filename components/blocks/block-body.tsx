@@ -1,22 +1,28 @@
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { View, type TextStyle } from 'react-native';
 import { Text } from '@/components/ui/text';
 import { useThemeColors } from '@/components/ui/use-theme-colors';
 import { LIGHT_COLORS } from '@/lib/cards/card-def';
 import { getCard } from '@/lib/cards/deck';
-import { getIndent } from './block-metrics';
+import { getIndent, useFontScale } from './block-metrics';
+import { TAB_HEIGHT } from './block-outline';
 import { BlockShape } from './block-shape';
 import { CardIcon } from './card-icon';
 import { CATEGORY_CLASSES } from './category-classes';
 import { formatBlockValue, formatCloserNote, type BlockView } from './describe-block';
+import { fitBlockText, LINE_HEIGHT, PILL_PADDING, SWATCH_WIDTH } from './fit-block-text';
 
 const RING_COLORS = { active: 'primary', invalid: undefined, error: 'light-red' } as const;
 const NARROW_BLOCK_WIDTH = 275;
-// A narrow block has room for a full-size label only from this width and up to this length.
-const FULL_LABEL_MIN_WIDTH = 225;
-const FULL_LABEL_MAX_LENGTH = 14;
-const MAX_VALUE_FONT_SCALE = 1.5;
+const REGULAR_SPACING = { paddingLeft: 16, paddingRight: 10, gap: 10, iconSize: 26 };
+const NARROW_SPACING = { paddingLeft: 8, paddingRight: 7, gap: 5, iconSize: 22 };
+const CLOSER_NOTE_SCALE = 0.8;
+
+/** `fontSize` already includes the system's font scale, so the text must not scale again. */
+function createFontProps(fontSize: number): { allowFontScaling: false; style: TextStyle } {
+  return { allowFontScaling: false, style: { fontSize, lineHeight: fontSize * LINE_HEIGHT } };
+}
 
 interface BlockBodyProps {
   view: BlockView;
@@ -24,19 +30,29 @@ interface BlockBodyProps {
   height: number;
 }
 
-/** The coloured block: its shape, icon, label and value pill. */
+/** The colored block: its shape, icon, label and value pill. */
 export function BlockBody({ view, width, height }: BlockBodyProps): ReactElement {
   const { block, role, depth, mark } = view;
   const colors = useThemeColors();
+  const fontScale = useFontScale();
   const card = getCard(block.cardId);
   const textClassName = CATEGORY_CLASSES[card.category].text;
-  const value = formatBlockValue(view);
+  // A no-break space keeps each number on the line of its unit.
+  const value = formatBlockValue(view).replace(/(\d) (\w)/g, '$1\u00a0$2');
   const closerNote = formatCloserNote(view);
   const lightColor = LIGHT_COLORS.find((color) => color === block.params.color);
+
   const blockWidth = width - getIndent(depth);
-  const isNarrow = blockWidth < NARROW_BLOCK_WIDTH;
-  const isLabelSmall =
-    isNarrow && (blockWidth < FULL_LABEL_MIN_WIDTH || card.label.length > FULL_LABEL_MAX_LENGTH);
+  const { iconSize, ...spacing } =
+    blockWidth < NARROW_BLOCK_WIDTH ? NARROW_SPACING : REGULAR_SPACING;
+  const { labelFontSize, valueFontSize, maxPillWidth } = fitBlockText(
+    { label: `${card.label} ${closerNote}`.trim(), value, hasSwatch: lightColor !== undefined },
+    {
+      width: blockWidth - spacing.paddingLeft - spacing.paddingRight - iconSize - 2 * spacing.gap,
+      height: height - TAB_HEIGHT,
+    },
+    fontScale,
+  );
 
   return (
     <View style={{ width, height, paddingLeft: getIndent(depth) }}>
@@ -49,51 +65,42 @@ export function BlockBody({ view, width, height }: BlockBodyProps): ReactElement
         width={width}
         height={height}
       />
-      <View
-        className={clsx(
-          'flex-1 flex-row items-center pt-0.5',
-          isNarrow ? 'gap-1.5 pl-2.5 pr-2' : 'gap-2.5 pl-4 pr-2.5',
-        )}
-      >
+      <View className="flex-1 flex-row items-center pt-0.5" style={spacing}>
         <View>
-          <CardIcon card={card} size={isNarrow ? 22 : 26} />
+          <CardIcon card={card} size={iconSize} />
         </View>
         <Text
-          numberOfLines={isLabelSmall ? 3 : 2}
-          adjustsFontSizeToFit
-          className={clsx(
-            'flex-1 font-extrabold',
-            textClassName,
-            isLabelSmall ? 'text-[15px] leading-4' : 'text-[19px] leading-[22px]',
-          )}
+          {...createFontProps(labelFontSize)}
+          className={clsx('flex-1 font-extrabold', textClassName)}
         >
           {card.label}
           {closerNote !== '' && (
             <Text
-              className={clsx('text-[15px] leading-[18px]', textClassName)}
+              allowFontScaling={false}
+              className={textClassName}
+              style={{
+                fontSize: labelFontSize * CLOSER_NOTE_SCALE,
+                lineHeight: labelFontSize * LINE_HEIGHT,
+              }}
             >{` ${closerNote}`}</Text>
           )}
         </Text>
         {value !== '' && (
           <View
-            className={clsx(
-              'min-h-9 max-w-[62%] flex-row items-center gap-1.5 rounded-[18px] bg-white',
-              isNarrow ? 'px-2' : 'px-3',
-            )}
+            className="min-h-9 flex-row items-center rounded-[20px] bg-white py-0.5"
+            style={{ maxWidth: maxPillWidth, paddingHorizontal: valueFontSize * PILL_PADDING }}
           >
             {lightColor && (
-              <View
-                className="h-4 w-4 rounded-full border border-ink"
-                style={{ backgroundColor: colors[`light-${lightColor}`] }}
-              />
+              <View style={{ width: valueFontSize * SWATCH_WIDTH }}>
+                <View
+                  className="aspect-square rounded-full border border-ink"
+                  style={{ width: valueFontSize, backgroundColor: colors[`light-${lightColor}`] }}
+                />
+              </View>
             )}
             <Text
-              numberOfLines={2}
-              maxFontSizeMultiplier={MAX_VALUE_FONT_SCALE}
-              className={clsx(
-                'shrink text-center font-extrabold text-ink',
-                isNarrow ? 'text-sm leading-4' : 'text-base leading-5',
-              )}
+              {...createFontProps(valueFontSize)}
+              className="shrink text-center font-extrabold text-ink"
             >
               {value}
             </Text>

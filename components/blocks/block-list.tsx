@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, type ReactElement } from 'react';
+import { useEffect, useMemo, type ReactElement } from 'react';
 import { analyzeStructure, type BlockNode } from '@/lib/program/analyze-structure';
 import type { Block } from '@/lib/program/program';
 import { BlockCanvas, type CanvasSize } from './block-canvas';
@@ -21,11 +21,12 @@ function SizedBlockList({
 }: BlockListProps & CanvasSize): ReactElement {
   const rowHeight = useRowHeight();
   const nodes = useMemo(() => analyzeStructure(blocks), [blocks]);
-  const { listRef } = useRowScrolling<BlockNode>(
-    rowHeight,
-    height,
-    progress.errorPosition ?? progress.activePosition,
-  );
+  const { listRef, scrollRowIntoView } = useRowScrolling<BlockNode>(rowHeight, height);
+
+  const markedPosition = progress.errorPosition ?? progress.activePosition;
+  useEffect(() => {
+    if (markedPosition) scrollRowIntoView(markedPosition - 1);
+  }, [markedPosition, scrollRowIntoView]);
 
   return (
     <FlashList

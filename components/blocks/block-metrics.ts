@@ -3,7 +3,7 @@ import { MAX_FONT_SCALE } from '@/components/ui/text';
 
 const BASE_ROW_HEIGHT = 58;
 // Each level is narrower than the last, so that a label and its value fit at depth 8 on 320 dp.
-const INDENT_BY_DEPTH = [0, 18, 32, 43, 52, 59, 65, 70, 75];
+const INDENT_BY_DEPTH = [0, 18, 31, 40, 47, 53, 58, 62, 66];
 const MAX_ROW_WIDTH = 560;
 
 export const GUTTER_WIDTH = 44;
@@ -18,8 +18,11 @@ export function getRowWidth(listWidth: number): number {
   return Math.min(listWidth, MAX_ROW_WIDTH);
 }
 
+export function useFontScale(): number {
+  return Math.min(Math.max(useWindowDimensions().fontScale, 1), MAX_FONT_SCALE);
+}
+
 /** Every row has this height, so that a row index and a scroll offset convert without measuring. */
 export function useRowHeight(): number {
-  const fontScale = Math.min(Math.max(useWindowDimensions().fontScale, 1), MAX_FONT_SCALE);
-  return Math.round(BASE_ROW_HEIGHT * (1 + (fontScale - 1) * 0.75));
+  return Math.round(BASE_ROW_HEIGHT * (1 + (useFontScale() - 1) * 0.75));
 }

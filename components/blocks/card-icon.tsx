@@ -17,7 +17,7 @@ interface CardIconProps {
   size?: number;
 }
 
-/** The card's icon, in the label colour of its category. */
+/** The card's icon, in the label color of its category. */
 export const CardIcon = memo(function CardIcon({ card, size = 26 }: CardIconProps): ReactElement {
   const color = useThemeColors()[`${card.category}-foreground`];
   return (

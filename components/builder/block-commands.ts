@@ -25,13 +25,13 @@ export function getBlockCommands(
       name: 'moveUp',
       icon: ArrowUp,
       isAvailable: index > 0,
-      execute: () => actions.moveBlock(index, index - 1),
+      execute: () => actions.shiftBlock(index, -1),
     },
     {
       name: 'moveDown',
       icon: ArrowDown,
       isAvailable: !isLastGroup,
-      execute: () => actions.moveBlock(index, index + 1),
+      execute: () => actions.shiftBlock(index, 1),
     },
     {
       name: 'duplicate',

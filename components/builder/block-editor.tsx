@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import {
+  useCallback,
   useEffect,
   useEffectEvent,
   useImperativeHandle,
@@ -21,7 +22,6 @@ import { getRunMarks } from '@/components/blocks/run-marks';
 import { useRowScrolling } from '@/components/blocks/use-row-scrolling';
 import { analyzeStructure } from '@/lib/program/analyze-structure';
 import { getGroupSize } from '@/lib/program/block-edits';
-import { createBlock } from '@/lib/program/create-block';
 import type { Block } from '@/lib/program/program';
 import type { ValidationError } from '@/lib/program/validate-program';
 import type { DriveProgress } from '@/lib/simulator/test-drive-state';
@@ -29,13 +29,12 @@ import { BlockPlaceholder } from './block-placeholder';
 import { splitDraggedRows } from './drag-geometry';
 import { DragOverlay } from './drag-overlay';
 import { EditableBlockRow } from './editable-block-row';
-import { EmptyProgram } from './empty-program';
 import type { BlockActions } from './use-block-actions';
 import { useBlockDrag } from './use-block-drag';
-import { useNewBlockIds } from './use-new-block-ids';
 
 // Lets the last block scroll clear of the Test drive button and a toast.
-const LIST_BOTTOM_PADDING = 88;
+const LIST_BOTTOM_PADDING = 136;
+const ROW_COUNT_ABOVE_SHEET = 3;
 
 export interface BlockEditorHandle {
   scrollRowIntoView: (index: number) => void;
@@ -44,10 +43,12 @@ export interface BlockEditorHandle {
 interface BlockEditorProps {
   ref: Ref<BlockEditorHandle>;
   blocks: readonly Block[];
+  newBlockIds: readonly string[];
   errors: readonly ValidationError[];
   /** The state of the Test drive beside the list, on a tablet. */
   driveProgress: DriveProgress | null;
   isLocked: boolean;
+  isSheetOpen: boolean;
   size: CanvasSize;
   actions: BlockActions;
   onSelect: (blockId: string) => void;
@@ -56,9 +57,11 @@ interface BlockEditorProps {
 export function BlockEditor({
   ref,
   blocks,
+  newBlockIds,
   errors,
   driveProgress,
   isLocked,
+  isSheetOpen,
   size,
   actions,
   onSelect,
@@ -67,8 +70,7 @@ export function BlockEditor({
   const blockWidth = size.rowWidth - GUTTER_WIDTH - RIGHT_MARGIN;
   const { listRef, scrollRowIntoView } = useRowScrolling<BlockView>(
     rowHeight,
-    size.height,
-    driveProgress?.activePosition,
+    isSheetOpen ? ROW_COUNT_ABOVE_SHEET * rowHeight : size.height,
   );
   useImperativeHandle(ref, () => ({ scrollRowIntoView }));
 
@@ -80,7 +82,6 @@ export function BlockEditor({
     ({ errorCode }) => errorCode === 'missing_end' || errorCode === 'unclosed_body',
   );
 
-  const newBlockIds = useNewBlockIds(blocks);
   const revealBlock = useEffectEvent((blockId: string) =>
     scrollRowIntoView(blocks.findIndex(({ id }) => id === blockId)),
   );
@@ -92,23 +93,28 @@ export function BlockEditor({
     return () => cancelAnimationFrame(frame);
   }, [newBlockIds]);
 
+  const scrollToOffset = useCallback(
+    (offset: number) => listRef.current?.scrollToOffset({ offset, animated: false }),
+    [listRef],
+  );
   const { drag, gesture, fingerY, targetIndex, onScroll } = useBlockDrag({
     isEnabled: !isLocked,
     groupSizes,
     rowHeight,
     viewportHeight: size.height,
-    onAutoscroll: (offset) => listRef.current?.scrollToOffset({ offset, animated: false }),
+    onAutoscroll: scrollToOffset,
     onDrop: actions.moveBlock,
   });
   const dragged = drag && splitDraggedRows(views, drag);
   // Keeps the content height, and so the scroll offset, while a long group is shortened.
   const hiddenRowCount = drag ? drag.groupSize - drag.gapRowCount : 0;
 
-  function appendCard(cardId: string): void {
-    actions.applyEdit((current) => [...current, createBlock(cardId)]);
-  }
+  // A drag controls the scroll offset itself.
+  const followedPosition = drag ? null : driveProgress?.activePosition;
+  useEffect(() => {
+    if (followedPosition) scrollRowIntoView(followedPosition - 1);
+  }, [followedPosition, scrollRowIntoView]);
 
-  if (blocks.length === 0) return <EmptyProgram onAddCard={appendCard} />;
   return (
     <GestureDetector gesture={gesture}>
       <View collapsable={false} className="flex-1" style={{ opacity: isLocked ? 0.55 : 1 }}>
@@ -121,7 +127,9 @@ export function BlockEditor({
           maintainVisibleContentPosition={{ disabled: true }}
           ListFooterComponent={
             <View style={{ paddingBottom: LIST_BOTTOM_PADDING + hiddenRowCount * rowHeight }}>
-              {isEndMissing && <BlockPlaceholder cardId="end" onPress={() => appendCard('end')} />}
+              {isEndMissing && (
+                <BlockPlaceholder cardId="end" onPress={() => actions.appendCard('end')} />
+              )}
             </View>
           }
           renderItem={({ item: view, index }) => (

@@ -18,11 +18,17 @@ interface BuilderBarProps {
   program: Program;
   canRun: boolean;
   actions: BlockActions;
+  onTestDrive: () => void;
 }
 
-export function BuilderBar({ program, canRun, actions }: BuilderBarProps): ReactElement {
+export function BuilderBar({
+  program,
+  canRun,
+  actions,
+  onTestDrive,
+}: BuilderBarProps): ReactElement {
   const { t } = useTranslation();
-  const { launchRun, sheet: runSheet } = useRunLauncher(program);
+  const { launchRun, sheet: runSheet } = useRunLauncher(program, onTestDrive);
   const [isNfcOpen, setIsNfcOpen] = useState(false);
 
   function openInput(open: () => void): void {

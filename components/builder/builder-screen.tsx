@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
 import Route from 'lucide-react-native/icons/route';
-import { useMemo, useRef, useState, type ReactElement } from 'react';
+import { useCallback, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { BlockCanvas } from '@/components/blocks/block-canvas';
@@ -18,32 +18,66 @@ import { BlockEditor, type BlockEditorHandle } from './block-editor';
 import { BlockSheet } from './block-sheet';
 import { BuilderBar } from './builder-bar';
 import { BuilderTitle } from './builder-title';
+import { EmptyProgram } from './empty-program';
 import { HistoryButtons } from './history-buttons';
-import { SidePane } from './side-pane';
+import { SidePane, type SidePaneTab } from './side-pane';
 import { useBlockActions } from './use-block-actions';
+import { useNewBlockIds } from './use-new-block-ids';
 import { ValidationBanner } from './validation-banner';
 
 export function BuilderScreen({ program }: { program: Program }): ReactElement {
   const { t } = useTranslation();
   const { blocks } = program;
   const isWide = useIsWideLayout();
-  const actions = useBlockActions(program);
   const editorRef = useRef<BlockEditorHandle>(null);
+  const showBlock = useCallback((index: number) => editorRef.current?.scrollRowIntoView(index), []);
+  const actions = useBlockActions(program, showBlock);
+  const newBlockIds = useNewBlockIds(blocks);
   const [selectedBlockId, setSelectedBlockId] = useState<string | null>(null);
   const [isRenaming, setIsRenaming] = useState(false);
+  const [sidePaneTab, setSidePaneTab] = useState<SidePaneTab>('python');
   const [driveProgress, setDriveProgress] = useState<DriveProgress | null>(null);
 
   const isLocked = program.source === 'code';
   const errors = useMemo(() => (isLocked ? [] : validateProgram(blocks)), [isLocked, blocks]);
   const canRun = useMemo(() => canRunProgram(program), [program]);
+  const selectedBlock = blocks.find((block) => block.id === selectedBlockId);
+  // A removed block must not reopen its sheet when Undo restores it.
+  if (selectedBlockId !== null && !selectedBlock) setSelectedBlockId(null);
+
+  function openTestDrive(): void {
+    if (isWide) setSidePaneTab('testDrive');
+    else router.navigate(`/program/${program.id}/test-drive`);
+  }
 
   return (
     <Screen
       isFullWidth
       title={<BuilderTitle name={program.name} onPress={() => setIsRenaming(true)} />}
       actions={<HistoryButtons programId={program.id} actions={actions} />}
-      footer={<BuilderBar program={program} canRun={canRun} actions={actions} />}
+      footer={
+        <BuilderBar
+          program={program}
+          canRun={canRun}
+          actions={actions}
+          onTestDrive={openTestDrive}
+        />
+      }
       footerVariant="bar"
+      floatingAction={
+        canRun &&
+        !isWide && (
+          <Button
+            variant="secondary"
+            size="regular"
+            icon={Route}
+            label={t('builder.testDrive')}
+            isCompact
+            onPress={openTestDrive}
+            className="self-end"
+          />
+        )
+      }
     >
       <View className="flex-1 flex-row">
         <View className="flex-1">
@@ -63,40 +97,42 @@ export function BuilderScreen({ program }: { program: Program }): ReactElement {
               blocks={blocks}
               errors={errors}
               onRepair={actions.applyEdit}
-              onShowBlock={(index) => editorRef.current?.scrollRowIntoView(index)}
+              onShowBlock={showBlock}
             />
           )}
           <BlockCanvas>
-            {(size) => (
-              <BlockEditor
-                ref={editorRef}
-                blocks={blocks}
-                errors={errors}
-                driveProgress={driveProgress}
-                isLocked={isLocked}
-                size={size}
-                actions={actions}
-                onSelect={setSelectedBlockId}
-              />
-            )}
+            {(size) =>
+              blocks.length === 0 ? (
+                <EmptyProgram onAddCard={actions.appendCard} />
+              ) : (
+                <BlockEditor
+                  ref={editorRef}
+                  blocks={blocks}
+                  newBlockIds={newBlockIds}
+                  errors={errors}
+                  driveProgress={driveProgress}
+                  isLocked={isLocked}
+                  isSheetOpen={selectedBlock !== undefined}
+                  size={size}
+                  actions={actions}
+                  onSelect={setSelectedBlockId}
+                />
+              )
+            }
           </BlockCanvas>
-          {canRun && !isWide && (
-            <Button
-              variant="secondary"
-              size="regular"
-              icon={Route}
-              label={t('builder.testDrive')}
-              isCompact
-              onPress={() => router.navigate(`/program/${program.id}/test-drive`)}
-              className="absolute bottom-3 right-3"
-            />
-          )}
         </View>
-        {isWide && <SidePane program={program} onDriveProgress={setDriveProgress} />}
+        {isWide && (
+          <SidePane
+            program={program}
+            tab={sidePaneTab}
+            onTabChange={setSidePaneTab}
+            onDriveProgress={setDriveProgress}
+          />
+        )}
       </View>
       <BlockSheet
         blocks={blocks}
-        block={blocks.find((block) => block.id === selectedBlockId)}
+        block={selectedBlock}
         actions={actions}
         onClose={() => setSelectedBlockId(null)}
       />

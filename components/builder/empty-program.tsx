@@ -8,7 +8,7 @@ import { BlockPlaceholder } from './block-placeholder';
 export function EmptyProgram({ onAddCard }: { onAddCard: (cardId: string) => void }): ReactElement {
   const { t } = useTranslation();
   return (
-    // The padding matches the gutter, which has no numbers yet, so that the content is centred.
+    // The padding matches the gutter, which has no numbers yet, so that the content is centered.
     <ScrollView contentContainerStyle={{ paddingRight: GUTTER_WIDTH - RIGHT_MARGIN }}>
       <BlockPlaceholder cardId="start" onPress={() => onAddCard('start')} />
       <View className="py-2" style={{ paddingLeft: GUTTER_WIDTH, paddingRight: RIGHT_MARGIN }}>

@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CodeListing } from '@/components/code/code-listing';
@@ -10,15 +10,23 @@ import type { DriveProgress } from '@/lib/simulator/test-drive-state';
 
 const TABS = ['python', 'testDrive'] as const;
 
+export type SidePaneTab = (typeof TABS)[number];
+
 interface SidePaneProps {
   program: Program;
+  tab: SidePaneTab;
+  onTabChange: (tab: SidePaneTab) => void;
   onDriveProgress: (progress: DriveProgress | null) => void;
 }
 
 /** The live Python or the Test drive, beside the blocks on a wide screen. */
-export function SidePane({ program, onDriveProgress }: SidePaneProps): ReactElement {
+export function SidePane({
+  program,
+  tab,
+  onTabChange,
+  onDriveProgress,
+}: SidePaneProps): ReactElement {
   const { t } = useTranslation();
-  const [tab, setTab] = useState<(typeof TABS)[number]>('python');
   const code = useMemo(() => getProgramCode(program), [program]);
 
   return (
@@ -28,7 +36,7 @@ export function SidePane({ program, onDriveProgress }: SidePaneProps): ReactElem
           accessibilityLabel={t('builder.sidePane')}
           options={TABS.map((value) => ({ value, label: t(`builder.${value}`) }))}
           value={tab}
-          onChange={setTab}
+          onChange={onTabChange}
         />
         {tab === 'python' ? (
           <CodeListing code={code} />

@@ -16,7 +16,10 @@ export type BlockEdit = (blocks: readonly Block[]) => readonly BlockDraft[];
 export interface BlockActions {
   /** Returns whether the edit was applied; a refusal is explained in a toast. */
   applyEdit: (edit: BlockEdit) => boolean;
+  appendCard: (cardId: string) => void;
   moveBlock: (fromIndex: number, toIndex: number) => void;
+  /** Moves a block by one row and keeps it in view. */
+  shiftBlock: (index: number, offset: -1 | 1) => void;
   duplicateBlock: (index: number) => void;
   removeBlock: (blockId: string) => void;
   /** Changes with the same `mergeKey` are one Undo step. */
@@ -31,14 +34,18 @@ interface Removal {
   remainingBlocks: readonly Block[];
 }
 
-export function useBlockActions({ id: programId, blocks }: Program): BlockActions {
+/** `showBlock` scrolls to a row, and must be stable. */
+export function useBlockActions(
+  { id: programId, blocks }: Program,
+  showBlock: (index: number) => void,
+): BlockActions {
   const { t } = useTranslation();
   const { programs, toasts } = useStores();
   const playFeedback = useFeedback();
   const [removal, setRemoval] = useState<Removal | null>(null);
 
   const actions = useMemo<BlockActions>(() => {
-    const { editBlocks, undoEdit, redoEdit } = programs.getState();
+    const { editBlocks, appendCards, undoEdit, redoEdit } = programs.getState();
     const getBlocks = (): readonly Block[] =>
       getOpenedProgram(programs.getState(), programId).blocks;
     const getLabel = (index: number): string => getCard(getBlocks()[index]!.cardId).label;
@@ -56,16 +63,23 @@ export function useBlockActions({ id: programId, blocks }: Program): BlockAction
 
     const applyEdit = (edit: BlockEdit): boolean => reportResult(editBlocks(programId, edit));
 
+    function moveBlock(fromIndex: number, toIndex: number): void {
+      if (!applyEdit((current) => moveGroup(current, fromIndex, toIndex))) return;
+      AccessibilityInfo.announceForAccessibility(
+        t('builder.moved', { label: getLabel(toIndex), position: toIndex + 1 }),
+      );
+    }
+
     return {
       applyEdit,
       explainRefusal,
+      appendCard: (cardId) => reportResult(appendCards(programId, [cardId])),
       undoEdit: () => reportResult(undoEdit(programId)),
       redoEdit: () => reportResult(redoEdit(programId)),
-      moveBlock: (fromIndex, toIndex) => {
-        if (!applyEdit((current) => moveGroup(current, fromIndex, toIndex))) return;
-        AccessibilityInfo.announceForAccessibility(
-          t('builder.moved', { label: getLabel(toIndex), position: toIndex + 1 }),
-        );
+      moveBlock,
+      shiftBlock: (index, offset) => {
+        moveBlock(index, index + offset);
+        showBlock(index + offset);
       },
       duplicateBlock: (index) => {
         if (!applyEdit((current) => duplicateGroup(current, index))) return;
@@ -84,7 +98,7 @@ export function useBlockActions({ id: programId, blocks }: Program): BlockAction
         editBlocks(programId, (current) => setBlockParam(current, index, key, value), { mergeKey });
       },
     };
-  }, [programs, toasts, programId, playFeedback, t]);
+  }, [programs, toasts, programId, playFeedback, showBlock, t]);
 
   // The toast ends with the next edit, after which its Undo would reverse something else.
   useEffect(() => {

@@ -1,7 +1,12 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
-import { useFrameCallback, useSharedValue, type SharedValue } from 'react-native-reanimated';
+import {
+  useFrameCallback,
+  useSharedValue,
+  type FrameInfo,
+  type SharedValue,
+} from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useFeedback } from '@/lib/feedback/use-feedback';
 import { findDrag, getAutoscrollSpeed, getTargetIndex, type Drag } from './drag-geometry';
@@ -12,10 +17,11 @@ const AUTOSCROLL_MIN_TRAVEL = 12;
 
 interface BlockDragOptions {
   isEnabled: boolean;
-  /** For each row, the number of rows that move with it. */
+  /** For each row, the number of rows that move with it. A new array ends the drag. */
   groupSizes: readonly number[];
   rowHeight: number;
   viewportHeight: number;
+  /** Must be stable. */
   onAutoscroll: (offset: number) => void;
   onDrop: (fromIndex: number, toIndex: number) => void;
 }
@@ -38,20 +44,24 @@ export function useBlockDrag({
   onDrop,
 }: BlockDragOptions): BlockDrag {
   const playFeedback = useFeedback();
-  const [drag, setDrag] = useState<Drag | null>(null);
+  const [lift, setLift] = useState<{ drag: Drag; groupSizes: readonly number[] } | null>(null);
   const activeDrag = useSharedValue<Drag | null>(null);
   const fingerY = useSharedValue(0);
   const scrollOffset = useSharedValue(0);
   const targetIndex = useSharedValue(0);
   const hasMoved = useSharedValue(false);
 
+  // An edit during the drag, such as Undo under another finger, invalidates its indices and ends it.
+  const drag = lift?.groupSizes === groupSizes ? lift.drag : null;
+  useEffect(() => activeDrag.set(null), [groupSizes, activeDrag]);
+
   function liftGroup(newDrag: Drag): void {
     playFeedback({ haptic: 'impact' });
-    setDrag(newDrag);
+    setLift({ drag: newDrag, groupSizes });
   }
 
   function dropGroup(fromIndex: number, toIndex: number): void {
-    setDrag(null);
+    setLift(null);
     if (toIndex !== fromIndex) onDrop(fromIndex, toIndex);
   }
 
@@ -86,21 +96,35 @@ export function useBlockDrag({
       );
     });
 
-  const autoscroll = useFrameCallback(({ timeSincePreviousFrame }) => {
-    const current = activeDrag.get();
-    if (!current || !hasMoved.get()) return;
-    const offset = scrollOffset.get();
-    const distance =
-      getAutoscrollSpeed(fingerY.get(), viewportHeight) * (timeSincePreviousFrame ?? 0);
-    const rowCount = current.maxIndex + current.gapRowCount;
-    const maxOffset = Math.max(offset, (rowCount + 1) * rowHeight - viewportHeight);
-    const nextOffset = Math.min(Math.max(offset + distance, 0), maxOffset);
-    if (nextOffset === offset) return;
-    scrollOffset.set(nextOffset);
-    targetIndex.set(getTargetIndex(current, fingerY.get() + nextOffset, rowHeight));
-    scheduleOnRN(onAutoscroll, nextOffset);
-  }, false);
-
+  // `useFrameCallback` registers its callback again whenever the function changes.
+  const advanceAutoscroll = useCallback(
+    ({ timeSincePreviousFrame }: FrameInfo) => {
+      'worklet';
+      const current = activeDrag.get();
+      if (!current || !hasMoved.get()) return;
+      const offset = scrollOffset.get();
+      const distance =
+        getAutoscrollSpeed(fingerY.get(), viewportHeight) * (timeSincePreviousFrame ?? 0);
+      const rowCount = current.maxIndex + current.gapRowCount;
+      const maxOffset = Math.max(offset, (rowCount + 1) * rowHeight - viewportHeight);
+      const nextOffset = Math.min(Math.max(offset + distance, 0), maxOffset);
+      if (nextOffset === offset) return;
+      scrollOffset.set(nextOffset);
+      targetIndex.set(getTargetIndex(current, fingerY.get() + nextOffset, rowHeight));
+      scheduleOnRN(onAutoscroll, nextOffset);
+    },
+    [
+      activeDrag,
+      hasMoved,
+      scrollOffset,
+      fingerY,
+      targetIndex,
+      rowHeight,
+      viewportHeight,
+      onAutoscroll,
+    ],
+  );
+  const autoscroll = useFrameCallback(advanceAutoscroll, false);
   useEffect(() => autoscroll.setActive(drag !== null), [autoscroll, drag]);
 
   return {

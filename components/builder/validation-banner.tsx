@@ -32,7 +32,7 @@ export function ValidationBanner({
 
   return (
     <View className="max-h-[45%]">
-      <ScrollView contentContainerClassName="gap-2 px-4 pb-2">
+      <ScrollView contentContainerClassName="gap-2 px-4 pb-0.5">
         {errors.slice(0, isExpanded ? undefined : COLLAPSED_ERROR_COUNT).map((error) => {
           const { errorCode, position } = error;
           const { label } = getCard(blocks[position - 1]!.cardId);
@@ -53,6 +53,8 @@ export function ValidationBanner({
           <Button
             variant="ghost"
             size="regular"
+            isCompact
+            className="-mt-2"
             icon={isExpanded ? ChevronUp : ChevronDown}
             label={
               isExpanded

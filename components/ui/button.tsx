@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { ActivityIndicator, Pressable, View } from 'react-native';
+import { ActivityIndicator, Pressable, View, type ViewStyle } from 'react-native';
 import type { ColorToken } from '@/lib/theme/theme-colors';
 import { Icon } from './icon';
 import { mergeClassNames } from './merge-class-names';
@@ -31,6 +31,10 @@ const SIZES = {
   large: { face: 'min-h-14 px-4', label: 'text-xl', iconSize: 24 },
   huge: { face: 'min-h-[84px] px-6', label: 'text-3xl', iconSize: 32 },
 };
+
+function getPressStyle(isPressed: boolean): ViewStyle {
+  return { transform: [{ translateY: isPressed ? 3 : 0 }] };
+}
 
 interface ButtonProps {
   label: string;
@@ -68,20 +72,24 @@ export function Button({
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       onPress={onPress}
-      className={className}
+      className={mergeClassNames('justify-center pb-1', className)}
     >
       {({ pressed }) => (
-        <View className="grow pb-1">
+        // The layers are absolute because Yoga expands a `grow` child of a content-sized parent.
+        <>
           <View
             className={mergeClassNames('absolute inset-x-0 bottom-0 top-1 rounded-[44px]', edge)}
           />
           <View
+            className={mergeClassNames('absolute inset-x-0 bottom-1 top-0 rounded-[44px]', face)}
+            style={getPressStyle(pressed)}
+          />
+          <View
             className={mergeClassNames(
-              'grow flex-row items-center justify-center gap-2 rounded-[44px] py-1',
-              face,
+              'flex-row items-center justify-center gap-2 py-1',
               SIZES[size].face,
             )}
-            style={{ transform: [{ translateY: pressed ? 3 : 0 }] }}
+            style={getPressStyle(pressed)}
           >
             {isLoading && <ActivityIndicator color={colors[content]} />}
             {icon && !isLoading && <Icon icon={icon} color={content} size={SIZES[size].iconSize} />}
@@ -93,7 +101,7 @@ export function Button({
               {label}
             </Text>
           </View>
-        </View>
+        </>
       )}
     </Pressable>
   );

@@ -2,16 +2,16 @@ import type { ReactElement } from 'react';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 import { THEME_COLORS } from '@/lib/theme/theme-colors';
 
-// The car keeps its light colours in both schemes.
+// The car keeps its light colors in both schemes.
 const colors = THEME_COLORS.light;
 
 interface CarTopViewProps {
   size: number;
-  /** The colour value of the headlights; omitted while they are off. */
+  /** The color value of the headlights; omitted while they are off. */
   lightColor?: string;
 }
 
-/** The mascot from above, facing up, centred in a square of `size` dp. */
+/** The mascot from above, facing up, centered in a square of `size` dp. */
 export function CarTopView({
   size,
   lightColor = colors['primary-soft'],

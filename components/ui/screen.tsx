@@ -11,7 +11,9 @@ interface ScreenProps extends ScreenHeaderProps {
   footer?: ReactNode;
   /** `bar` gives the footer a surface that extends under the home bar. */
   footerVariant?: 'plain' | 'bar';
-  /** On a tablet the content is a centred column unless this is set. */
+  /** Floats at the bottom of the content. Toasts appear above it. */
+  floatingAction?: ReactNode;
+  /** On a tablet the content is a centered column unless this is set. */
   isFullWidth?: boolean;
 }
 
@@ -19,6 +21,7 @@ export function Screen({
   children,
   footer,
   footerVariant = 'plain',
+  floatingAction,
   isFullWidth = false,
   ...headerProps
 }: ScreenProps): ReactElement {
@@ -33,7 +36,7 @@ export function Screen({
       <ScreenHeader {...headerProps} />
       <View className={mergeClassNames('w-full flex-1 self-center', !isFullWidth && 'max-w-2xl')}>
         {children}
-        <ToastHost />
+        <ToastHost>{floatingAction}</ToastHost>
       </View>
       <View
         className={isBar ? 'border-t-2 border-border bg-card' : undefined}

@@ -45,7 +45,7 @@ export function SegmentedControl<Value extends string | number>({
               numberOfLines={option.label.includes(' ') ? 2 : 1}
               adjustsFontSizeToFit
               maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-              className="text-center font-extrabold text-[15px] leading-5"
+              className="text-center font-extrabold text-[15px]"
             >
               {option.label}
             </Text>

@@ -1,4 +1,5 @@
 import { PortalProvider } from '@gorhom/portal';
+import { usePathname } from 'expo-router';
 import {
   createContext,
   use,
@@ -10,11 +11,13 @@ import {
   type SetStateAction,
 } from 'react';
 import { View } from 'react-native';
+import { DoubleTapGuard } from './double-tap-guard';
 
 const OpenSheetCountContext = createContext<Dispatch<SetStateAction<number>> | null>(null);
 
 /** Renders sheets above `children`, which screen readers skip while any sheet is open. */
 export function SheetHost({ children }: { children: ReactNode }): ReactElement {
+  const pathname = usePathname();
   const [openSheetCount, setOpenSheetCount] = useState(0);
   return (
     <OpenSheetCountContext value={setOpenSheetCount}>
@@ -23,6 +26,7 @@ export function SheetHost({ children }: { children: ReactNode }): ReactElement {
           {children}
         </View>
       </PortalProvider>
+      <DoubleTapGuard contentKey={`${pathname} ${openSheetCount}`} />
     </OpenSheetCountContext>
   );
 }

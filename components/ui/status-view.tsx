@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StatusMessage, type StatusMessageProps } from './status-message';
 import { useThemeColors } from './use-theme-colors';
 
-/** A `StatusMessage` that fills its parent, centred, and scrolls if it does not fit. */
+/** A `StatusMessage` that fills its parent, centered, and scrolls if it does not fit. */
 export function StatusView(props: StatusMessageProps): ReactElement {
   return (
     <ScrollView

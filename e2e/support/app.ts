@@ -11,6 +11,8 @@ export const test = baseTest.extend({
     page.on('pageerror', (error) => pageErrors.push(error.message));
     // Keeps Fast Refresh from reloading the page during a test.
     await page.routeWebSocket(/\/(hot|message)/, () => {});
+    // Waits for the guard to end. Playwright's own retries would scroll the page between attempts.
+    await page.addLocatorHandler(page.getByTestId('double-tap-guard').first(), async () => {});
     await runTest(page);
     expect(pageErrors).toEqual([]);
   },

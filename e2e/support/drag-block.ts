@@ -10,10 +10,19 @@ export function getBlock(page: Page, position: number): Locator {
 export async function liftBlock(page: Page, position: number) {
   const block = getBlock(page, position);
   await block.hover();
-  const box = await block.boundingBox();
+  const box = (await block.boundingBox())!;
   await page.mouse.down();
   await page.waitForTimeout(HOLD_MS);
   return { x: box.x + box.width / 2, y: box.y + box.height / 2, rowHeight: box.height };
+}
+
+/** Drags the block at `position` far enough to the left to remove it, and keeps the pointer down. */
+export async function slideBlock(page: Page, position: number) {
+  const block = getBlock(page, position);
+  await block.hover();
+  const box = (await block.boundingBox())!;
+  await page.mouse.down();
+  await page.mouse.move(box.x - 40, box.y + box.height / 2, { steps: 10 });
 }
 
 export async function dragBlock(page: Page, fromPosition: number, toPosition: number) {

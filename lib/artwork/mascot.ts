@@ -2,7 +2,7 @@ import { THEME_COLORS } from '../theme/theme-colors';
 
 export type MascotExpression = 'happy' | 'cheering' | 'worried' | 'curious' | 'sleepy';
 
-// The mascot keeps its light colours in both schemes.
+// The mascot keeps its light colors in both schemes.
 const colors = THEME_COLORS.light;
 
 function createOpenEyes(offsetX: number, offsetY: number): string {

@@ -11,8 +11,7 @@ export type ValidationErrorCode =
   | 'misplaced_mode'
   | 'extra_mode'
   | 'misplaced_else'
-  | 'nesting_too_deep'
-  | 'unknown_card';
+  | 'nesting_too_deep';
 
 export interface ValidationError {
   errorCode: ValidationErrorCode;
@@ -59,7 +58,6 @@ function findEndErrors(nodes: readonly BlockNode[]): ValidationError[] {
 }
 
 function findBlockErrorCode({ block, role, depth }: BlockNode): ValidationErrorCode | null {
-  if (!findCard(block.cardId)) return 'unknown_card';
   if (block.cardId === 'else' && role !== 'else') return 'misplaced_else';
   if (role === 'opener' && depth === MAX_NESTING_DEPTH) return 'nesting_too_deep';
   return null;

@@ -25,7 +25,11 @@ export function listBlockLabels(): string[] {
     .map((match) => match[2]);
 }
 
-export function getRowCenterY(position: number) {
+function getDragHandlers() {
+  return getByGestureTestId('block-drag').handlers;
+}
+
+function getRowCenterY(position: number) {
   return LIST_TOP_PADDING + (position - 0.5) * ROW_HEIGHT;
 }
 
@@ -46,6 +50,22 @@ export async function dragBlock(
     { state: State.ACTIVE, y: toY, translationY: toY - fromY },
     { state: finalState, y: toY },
   ]);
+}
+
+/** Starts a drag and leaves it active, which `fireGestureHandler` cannot do. */
+export async function liftBlock(position: number) {
+  act(() => getDragHandlers().onStart({ y: getRowCenterY(position) }));
+  await advanceTime(100);
+}
+
+export async function moveLiftedBlock(position: number) {
+  act(() => getDragHandlers().onUpdate({ y: getRowCenterY(position), translationY: 100 }));
+  await advanceTime(100);
+}
+
+export async function dropLiftedBlock() {
+  act(() => getDragHandlers().onEnd({}, true));
+  await advanceTime(100);
 }
 
 export async function swipeBlock(position: number, translationX = -600) {

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
-import { BackHandler } from 'react-native';
+import { AccessibilityInfo, BackHandler } from 'react-native';
 import {
   firePan,
   getBlockButton,
@@ -23,6 +23,18 @@ function typeNumber(label, text) {
 }
 
 describe('the block sheet', () => {
+  it('announces its title', async () => {
+    await openBlockSheet('horn');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Horn');
+  });
+
+  it("exposes none of the library's own labels to screen readers", async () => {
+    await openBlockSheet('horn');
+
+    expect(screen.queryAllByLabelText(/bottom sheet/i)).toEqual([]);
+  });
+
   it('steps a number', async () => {
     await openBlockSheet('forward');
 
@@ -67,7 +79,7 @@ describe('the block sheet', () => {
     await expectSavedValue('200 cm');
   });
 
-  it('picks a named colour', async () => {
+  it('picks a named color', async () => {
     await openBlockSheet('light_color');
 
     fireEvent.press(screen.getByRole('radio', { name: 'Pink' }));

@@ -1,9 +1,13 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
+import { AccessibilityInfo } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import {
   dragBlock,
+  dropLiftedBlock,
   getBlockButton,
+  liftBlock,
   listBlockLabels,
+  moveLiftedBlock,
   renderBuilder,
   swipeBlock,
 } from '@/test/builder/builder-driver';
@@ -77,6 +81,18 @@ describe('dragging', () => {
 
     expect(listBlockLabels()).toEqual(FLAT_LABELS);
   });
+
+  it('ends without a move when another finger undoes the lifted block', async () => {
+    await renderBuilder(['start', 'beep']);
+    await pressButton('End goes here');
+    await liftBlock(3);
+    await moveLiftedBlock(1);
+
+    await pressButton('Undo last change');
+    await dropLiftedBlock();
+
+    expect(listBlockLabels()).toEqual(['Start', 'Beep']);
+  });
 });
 
 describe('swiping', () => {
@@ -105,6 +121,16 @@ describe('swiping', () => {
     expect(listBlockLabels()).toEqual(FLAT_LABELS);
   });
 
+  it('does not reopen the sheet of a restored block', async () => {
+    await renderBuilder(FLAT_PROGRAM);
+    await pressButton(/^Block 2:/);
+    await swipeBlock(2);
+
+    await pressButton('Undo');
+
+    expect(screen.queryByText('Block 2 of 4')).toBeNull();
+  });
+
   it('shows the toast for 5 s', async () => {
     await renderBuilder(FLAT_PROGRAM);
     await swipeBlock(2);
@@ -113,6 +139,16 @@ describe('swiping', () => {
     expect(screen.getByText('Forward removed')).toBeOnTheScreen();
     await advanceTime(500);
     expect(screen.queryByText('Forward removed')).toBeNull();
+  });
+
+  it('announces each of two identical removals', async () => {
+    await renderBuilder(['start', 'beep', 'beep', 'end']);
+    const announce = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+
+    await swipeBlock(2);
+    await swipeBlock(3);
+
+    expect(announce.mock.calls).toEqual([['Beep removed'], ['Beep removed']]);
   });
 
   it('hides the toast at the next edit', async () => {

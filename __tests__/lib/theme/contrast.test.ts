@@ -28,7 +28,7 @@ const TOKEN_PAIRS = [
   ['ink', 'white'],
 ];
 
-/** WCAG 2 relative luminance of a `#RRGGBB` colour. */
+/** WCAG 2 relative luminance of a `#RRGGBB` color. */
 function getLuminance(color) {
   const [red, green, blue] = color
     .match(/\w\w/g)

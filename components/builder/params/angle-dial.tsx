@@ -6,7 +6,7 @@ import { CarTopView } from '@/components/ui/car-top-view';
 import { useThemeColors } from '@/components/ui/use-theme-colors';
 import { createPointGesture } from './create-point-gesture';
 
-// The drawing is centred on the origin of a 200 x 200 coordinate system.
+// The drawing is centered on the origin of a 200 x 200 coordinate system.
 const RADIUS = 82;
 const SNAP_DEGREES = 5;
 const TICK_ANGLES = [0, 45, 90, 135, 180, 225, 270, 315];

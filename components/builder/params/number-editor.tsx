@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
@@ -6,6 +7,7 @@ import { View } from 'react-native';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { SheetTextInput } from '@/components/ui/sheet-text-input';
 import { MAX_COMPACT_FONT_SCALE, Text } from '@/components/ui/text';
+import { useAnnouncement } from '@/components/ui/use-announcement';
 import type { NumberParamDef } from '@/lib/cards/card-def';
 import { formatParam } from '@/lib/cards/format-param';
 import { clampNumber, parseDecimal } from '@/lib/cards/params';
@@ -42,6 +44,10 @@ export function NumberEditor({
   const typedNumber = typedText === null ? value : parseDecimal(typedText);
   const isTypedTextValid =
     typedNumber !== null && typedNumber >= param.min && typedNumber <= param.max;
+  const rangeMessage = isTypedTextValid
+    ? null
+    : t('builder.param.range', { min: param.min, max: param.max });
+  useAnnouncement(rangeMessage);
 
   function pickNumber(number: number): void {
     setTypedText(null);
@@ -80,7 +86,10 @@ export function NumberEditor({
               aria-hidden
               pointerEvents="none"
               maxFontSizeMultiplier={1}
-              className="absolute right-3 font-extrabold text-muted-foreground"
+              className={clsx(
+                'absolute font-extrabold text-muted-foreground',
+                param.unit === '°' ? 'right-5 text-3xl' : 'right-3',
+              )}
             >
               {param.unit}
             </Text>
@@ -93,10 +102,8 @@ export function NumberEditor({
           onStep={() => pickNumber(value + step)}
         />
       </View>
-      {!isTypedTextValid && (
-        <Text role="alert" className="text-center font-bold text-destructive-text">
-          {t('builder.param.range', { min: param.min, max: param.max })}
-        </Text>
+      {rangeMessage !== null && (
+        <Text className="text-center font-bold text-destructive-text">{rangeMessage}</Text>
       )}
       {param.unit === '°' ? (
         <AngleDial angle={value} turnsLeft={turnsLeft} onChange={pickNumber} />

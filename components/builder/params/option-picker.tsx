@@ -74,7 +74,7 @@ export function OptionPicker({ param, value, onChange }: OptionPickerProps): Rea
               numberOfLines={1}
               adjustsFontSizeToFit
               maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-              className="font-extrabold text-[13px] leading-5"
+              className="font-extrabold text-[13px]"
             >
               {t(`common.option.${option}`)}
             </Text>

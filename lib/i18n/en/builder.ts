@@ -20,6 +20,7 @@ export const builder = {
   },
   blockHint: 'Opens the block, to change, move or remove it',
   action: { moveUp: 'Move up', moveDown: 'Move down', duplicate: 'Duplicate', remove: 'Remove' },
+  shortAction: { moveUp: 'Up', moveDown: 'Down', duplicate: 'Duplicate', remove: 'Remove' },
   blockPosition: 'Block {{position, number}} of {{total, number}}',
   moved: '{{label}} is now block {{position, number}}',
   duplicated: '{{label}} copied',
@@ -41,7 +42,6 @@ export const builder = {
     misplaced_else:
       'Else in block\u00a0{{position, number}} must be inside an If that has no Else yet',
     nesting_too_deep: 'Block {{position, number}} is inside too many others. Move it further out',
-    unknown_card: 'Trundle does not know the card in block\u00a0{{position, number}}. Remove it',
   },
   param: {
     decrease: 'Less',
