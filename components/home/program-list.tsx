@@ -38,7 +38,7 @@ export function ProgramList({ items }: { items: readonly ProgramListItem[] }): R
     (programId: string) => {
       void programs
         .getState()
-        .openProgram(programId)
+        .loadProgram(programId)
         .then(() => setOptionsProgramId(programId));
     },
     [programs],

@@ -12,7 +12,7 @@ import { ProgramOptions } from './program-options';
 import { useProgramActions } from './use-program-actions';
 
 interface ProgramOptionsSheetProps {
-  /** A program that `openProgram` has been tried on; undefined closes the sheet. */
+  /** A program that `loadProgram` has been tried on; undefined closes the sheet. */
   item: ProgramListItem | undefined;
   onClose: () => void;
 }

@@ -18,7 +18,9 @@ export interface ProgramData extends ProgramIndex {
 
 /** Actions on the set of programs. */
 export interface ProgramListActions {
-  /** Waits for start-up, reads the program into `programs` and records it as `lastProgramId`. */
+  /** Waits for start-up and reads the program into `programs`. */
+  loadProgram: (programId: string) => Promise<OpenResult>;
+  /** Like `loadProgram`, and records the program as `lastProgramId`. */
   openProgram: (programId: string) => Promise<OpenResult>;
   /**
    * Returns the id of an empty program, or null at the program limit. It is neither listed nor

@@ -83,22 +83,28 @@ export function createProgramStore({
       if (isSummaryStale) repository.saveIndex(get().summaries);
     }
 
-    async function openProgram(programId: string): Promise<OpenResult> {
+    async function loadProgram(programId: string): Promise<OpenResult> {
       await loadData();
       if (get().status === 'error') return 'unreadable';
       if (isListed(programId) && !get().programs[programId]) await readProgram(programId);
 
-      const isOpened = Object.hasOwn(get().programs, programId);
-      if (!isOpened) return isListed(programId) ? 'unreadable' : 'missing';
-      if (isListed(programId)) settings.getState().updateSettings({ lastProgramId: programId });
-      return 'opened';
+      if (Object.hasOwn(get().programs, programId)) return 'opened';
+      return isListed(programId) ? 'unreadable' : 'missing';
     }
 
     return {
       ...EMPTY_PROGRAM_DATA,
       status: 'loading',
       ...createProgramEditActions(get, commitProgram),
-      openProgram,
+      loadProgram,
+
+      openProgram: async (programId) => {
+        const result = await loadProgram(programId);
+        if (result === 'opened' && isListed(programId)) {
+          settings.getState().updateSettings({ lastProgramId: programId });
+        }
+        return result;
+      },
 
       createProgram: () => {
         if (!canAddProgram()) return null;

@@ -63,6 +63,17 @@ test('Delete removes the row', async () => {
   expect(queryRow('Program 1')).not.toBeOnTheScreen();
 });
 
+test('deleting a program keeps another one as the last program', async () => {
+  const { stores } = await renderApp({
+    programs: buildPrograms(2),
+    settings: { lastProgramId: 'program-2' },
+  });
+
+  await chooseOption('Delete');
+
+  expect(stores.settings.getState().lastProgramId).toBe('program-2');
+});
+
 test('Undo brings back the only program, 4 s after its deletion', async () => {
   await renderApp({ programs: buildPrograms(1) });
   await chooseOption('Delete');
