@@ -19,7 +19,7 @@ function MiniBlockStack({ thumbnail }: Pick<ProgramSummary, 'thumbnail'>): React
   return (
     <View className="w-12 gap-px">
       {thumbnail.map(([markerId, depth], index) => (
-        // Only Control cards open a body, so the indentation is always their colour.
+        // Only Control cards open a body, so the indentation is always their color.
         <View key={index} className="h-2 flex-row">
           {depth > 0 && (
             <View className="-mt-1 mr-px bg-control" style={{ width: depth * INDENT_WIDTH }} />

@@ -18,7 +18,7 @@ const PRIVACY_FACTS = [
   { icon: Trash, key: 'deletable' },
 ] as const;
 
-/** The part of About above the list of licences. */
+/** The part of About above the list of licenses. */
 export function AboutHeader(): ReactElement {
   const { t } = useTranslation();
   return (

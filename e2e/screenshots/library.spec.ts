@@ -52,6 +52,10 @@ test('voice input', async ({ page }) => {
   await saveScreenshot(page, 'library-listening', 0);
   await page.getByText('Nothing was heard').waitFor();
   await saveScreenshot(page, 'library-no-speech');
+  await page.evaluate(() => standIns.speech.controls.setState({ outcome: 'failed' }));
+  await getButton(page, 'Say a card').click();
+  await page.getByText('Listening did not work').waitFor();
+  await saveScreenshot(page, 'library-voice-failed');
 });
 
 for (const availability of ['denied', 'unsupported']) {

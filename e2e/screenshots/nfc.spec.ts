@@ -3,8 +3,12 @@ import { getButton, openApp, saveScreenshot, test } from '../support/app';
 
 const PROGRAM = buildProgram(['start', 'forward']);
 
+function waitForSession(page) {
+  return page.waitForFunction(() => standIns.nfc.controls.getState().isWaitingForTag);
+}
+
 async function tapTag(page, text, tagFault = 'none') {
-  await page.waitForFunction(() => standIns.nfc.controls.getState().isWaitingForTag);
+  await waitForSession(page);
   await page.evaluate(
     ({ text, tagFault }) => {
       standIns.nfc.controls.setState({ tagFault });
@@ -14,8 +18,8 @@ async function tapTag(page, text, tagFault = 'none') {
   );
 }
 
-async function openScanSheet(page, nfc = {}) {
-  await openApp(page, `/program/${PROGRAM.id}`, { programs: [PROGRAM], controls: { nfc } });
+async function openScanSheet(page, nfc = {}, program = PROGRAM) {
+  await openApp(page, `/program/${program.id}`, { programs: [program], controls: { nfc } });
   await getButton(page, 'NFC').click();
 }
 
@@ -28,8 +32,18 @@ test('scanning', async ({ page }) => {
   await tapTag(page, null, 'unreadable');
   await saveScreenshot(page, 'nfc-scan-unreadable');
   await getButton(page, 'Try again').click();
+  await waitForSession(page);
+  await page.evaluate(() => standIns.nfc.interruptSession('failed'));
+  await saveScreenshot(page, 'nfc-scan-failed');
+  await getButton(page, 'Try again').click();
   await tapTag(page, 'trundle:turn_left');
   await saveScreenshot(page, 'nfc-scan-read', 350);
+});
+
+test('scanning into a full program', async ({ page }) => {
+  await openScanSheet(page, {}, buildProgram(Array(200).fill('beep')));
+  await tapTag(page, 'trundle:horn');
+  await saveScreenshot(page, 'nfc-scan-block-limit');
 });
 
 for (const availability of ['off', 'unsupported']) {
@@ -45,7 +59,7 @@ test('writing a sticker', async ({ page }) => {
   await saveScreenshot(page, 'nfc-write-entry');
   await getButton(page, 'Write an NFC sticker').click();
   await saveScreenshot(page, 'nfc-write-waiting');
-  for (const tagFault of ['locked', 'small', 'lost-during-write']) {
+  for (const tagFault of ['locked', 'small', 'unreadable', 'lost-during-write', 'ignores-write']) {
     await tapTag(page, null, tagFault);
     await saveScreenshot(page, `nfc-write-${tagFault}`);
     await getButton(page, 'Try again').click();
@@ -55,4 +69,9 @@ test('writing a sticker', async ({ page }) => {
   await getButton(page, 'Replace it').click();
   await tapTag(page, 'trundle:horn');
   await saveScreenshot(page, 'nfc-write-done');
+  await getButton(page, 'Write another').click();
+  for (const availability of ['off', 'unsupported']) {
+    await page.evaluate((state) => standIns.nfc.controls.setState(state), { availability });
+    await saveScreenshot(page, `nfc-write-${availability}`);
+  }
 });

@@ -20,10 +20,28 @@ test('deleting all data', async ({ page }) => {
   await getButton(page, 'Delete all data').click();
   await saveScreenshot(page, 'settings-gate');
   await passAdultGate(page);
+  await getButton(page, 'Delete everything').waitFor();
   await saveScreenshot(page, 'settings-confirm');
   await page.evaluate(() => standIns.storage.controls.setState({ writes: 'fail' }));
   await getButton(page, 'Delete everything').click();
   await saveScreenshot(page, 'settings-delete-failed');
+});
+
+test('with a robot that is out of range', async ({ page }) => {
+  await openApp(page, '/settings', { robot: { ...robot, deviceId: 'out-of-range' } });
+  await getButton(page, 'Find my robot').click();
+  await page.getByText('Could not reach').waitFor();
+  await saveScreenshot(page, 'settings-robot-not-found');
+});
+
+test('clearing programs', async ({ page }) => {
+  await openApp(page, '/settings', { programs: buildPrograms(12) });
+  await getButton(page, 'Clear programs for the next group').click();
+  await passAdultGate(page);
+  await getButton(page, 'Clear programs').waitFor();
+  await saveScreenshot(page, 'settings-confirm-clear');
+  await getButton(page, 'Clear programs').click();
+  await saveScreenshot(page, 'settings-cleared', 1500);
 });
 
 test('about', async ({ page }) => {

@@ -5,7 +5,7 @@ export interface LicenseNotice {
   name: string;
   /** An SPDX expression. */
   license: string;
-  /** Empty for a package that ships no licence file. */
+  /** Empty for a package that ships no license file. */
   paragraphs: readonly string[];
 }
 

@@ -2,7 +2,7 @@ export interface PackageNotice {
   name: string;
   /** An SPDX expression. */
   license: string;
-  /** The package's licence and notice files; empty if it ships none. */
+  /** The package's license and notice files; empty if it ships none. */
   text: string;
 }
 

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { FAKE_CARS } from '@/dev/robot/fake-robot-controls';
 import { buildProgram } from '@/test/block-builders';
@@ -155,7 +156,19 @@ test('the confirmation gives no count when the programs failed to load', async (
   expect(screen.getByText(/^This deletes every program/)).toBeOnTheScreen();
 });
 
-test('About shows the licence text of a font', async () => {
+test('deleting all data above an open program returns to an empty Home', async () => {
+  await renderApp({ programs: buildPrograms(1) });
+  await pressButton(/^Program 1, /);
+  await pressButton('Add from library');
+  act(() => router.push('/settings'));
+
+  await deleteAllData();
+
+  expect(screen.getByText('No programs yet – scan your first card')).toBeOnTheScreen();
+  expect(router.canGoBack()).toBe(false);
+});
+
+test('About shows the license text of a font', async () => {
   await renderSettings();
 
   await pressButton('About Trundle');
