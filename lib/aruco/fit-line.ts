@@ -10,7 +10,8 @@ interface Line {
   endOffset: number;
 }
 
-const MIN_CROSSING_COUNT = 3;
+/** Of the six on a side. With three, the curves of printed letters pass as straight. */
+const MIN_CROSSING_COUNT = 4;
 
 function fitLeastSquares(crossings: Crossing[]): Line {
   'worklet';
