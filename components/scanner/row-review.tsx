@@ -25,6 +25,8 @@ import { RowBlockList } from './row-block-list';
 
 /** The sheet's top gap, handle, title and bottom padding. */
 const SHEET_CHROME_HEIGHT = 128;
+/** When large text leaves less than this for the blocks, the whole sheet scrolls instead. */
+const MIN_LIST_HEIGHT = 120;
 
 function describeProblem({ kind, afterPosition }: RowProblem): string {
   if (afterPosition === 0) return i18n.t(`scanner.review.${kind}.first`);
@@ -43,6 +45,7 @@ export function RowReview({ program, row, onScanAgain }: RowReviewProps): ReactE
   const playFeedback = useFeedback();
   const window = useWindowDimensions();
   const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
   const [refusal, setRefusal] = useState<string | null>(null);
 
   const cardIds = useMemo(() => getRowCardIds(row), [row]);
@@ -80,46 +83,52 @@ export function RowReview({ program, row, onScanAgain }: RowReviewProps): ReactE
   }
 
   // Only the blocks and their problems scroll, so that the buttons stay in view under a long row.
-  const maxHeight = window.height - insets.top - insets.bottom - SHEET_CHROME_HEIGHT;
+  const contentHeight = window.height - insets.top - insets.bottom - SHEET_CHROME_HEIGHT;
 
   return (
-    <View className="gap-3" style={{ maxHeight }}>
+    <View>
       <ScrollView
         nestedScrollEnabled
         persistentScrollbar
-        className="-mx-4 shrink grow-0 border-y-2 border-border bg-card"
+        className="-mx-4 grow-0 border-y-2 border-border bg-card"
         contentContainerClassName="gap-2 py-3"
+        style={{ maxHeight: Math.max(MIN_LIST_HEIGHT, contentHeight - footerHeight) }}
       >
         {problemMessages.map((message, index) => (
           <Banner key={index} message={message} className="mx-4" />
         ))}
         <RowBlockList blocks={blocks} />
       </ScrollView>
-      {refusal && <Banner tone="error" message={refusal} />}
-      <Button icon={Plus} label={t('scanner.review.add')} onPress={addRow} />
-      <View className="flex-row flex-wrap gap-x-3 gap-y-2">
-        <Button
-          variant="secondary"
-          size="regular"
-          isCompact
-          className="grow"
-          label={t('scanner.review.replace')}
-          onPress={replaceProgram}
-        />
-        <Button
-          variant="secondary"
-          size="regular"
-          isCompact
-          className="grow"
-          label={t('scanner.review.scanAgain')}
-          onPress={onScanAgain}
-        />
+      <View
+        className="gap-3 pt-3"
+        onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+      >
+        {refusal && <Banner tone="error" message={refusal} />}
+        <Button isCompact icon={Plus} label={t('scanner.review.add')} onPress={addRow} />
+        <View className="flex-row flex-wrap gap-x-3 gap-y-2">
+          <Button
+            variant="secondary"
+            size="regular"
+            isCompact
+            className="grow"
+            label={t('scanner.review.replace')}
+            onPress={replaceProgram}
+          />
+          <Button
+            variant="secondary"
+            size="regular"
+            isCompact
+            className="grow"
+            label={t('scanner.review.scanAgain')}
+            onPress={onScanAgain}
+          />
+        </View>
+        {program.blocks.length > 0 && (
+          <Text variant="caption" className="text-center">
+            {t('scanner.review.replaceNote')}
+          </Text>
+        )}
       </View>
-      {program.blocks.length > 0 && (
-        <Text variant="caption" className="text-center">
-          {t('scanner.review.replaceNote')}
-        </Text>
-      )}
     </View>
   );
 }

@@ -18,7 +18,7 @@ const RESOLUTION: Size = { width: 1280, height: 720 };
 
 function getHint(row: readonly RowMarker[]): string {
   const count = getRowCardIds(row).length;
-  if (row.length > 0 && count === 0) return i18n.t('common.cardNotRecognised');
+  if (row.length > 0 && count === 0) return i18n.t('common.cardNotRecognized');
   if (row.length < MIN_ROW_LENGTH) return i18n.t('scanner.hint.row');
   return i18n.t('scanner.hint.rowFound', { count });
 }

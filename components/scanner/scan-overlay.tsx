@@ -19,7 +19,7 @@ function describeNotice(notice: ScanNotice): string {
     case 'undone':
       return i18n.t('scanner.undone', { label: notice.card.label });
     case 'unknown':
-      return i18n.t('common.cardNotRecognised');
+      return i18n.t('common.cardNotRecognized');
     case 'refused':
       return i18n.t(`common.editRefused.${notice.reason}`);
   }

@@ -25,7 +25,7 @@ export function describeScanResult(result: ScanResult): ResultText {
         message: i18n.t(`common.editRefused.${result.status}`),
       };
     case 'unknown-card':
-      return { title: i18n.t('common.cardNotRecognised'), message: i18n.t('nfc.unknownCardHint') };
+      return { title: i18n.t('common.cardNotRecognized'), message: i18n.t('nfc.unknownCardHint') };
     case 'unreadable':
     case 'failed':
       return {

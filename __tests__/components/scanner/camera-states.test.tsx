@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { StatusBar } from 'react-native';
 import { createFakeCamera } from '@/dev/camera/fake-camera';
 import { buildProgram } from '@/test/block-builders';
 import { advanceTime, pressButton } from '@/test/render-app';
@@ -114,6 +115,23 @@ describe('without a working camera', () => {
     await pressButton('Scan the black square');
 
     expect(screen.getByText(CARD_HINT)).toBeOnTheScreen();
+  });
+});
+
+describe('the status bar', () => {
+  const hasLightContent = () =>
+    screen.UNSAFE_getAllByType(StatusBar).some(({ props }) => props.barStyle === 'light-content');
+
+  it('is light over the preview', async () => {
+    await renderScanner();
+
+    expect(hasLightContent()).toBe(true);
+  });
+
+  it('follows the theme once the preview is gone', async () => {
+    await renderFailedScanner();
+
+    expect(hasLightContent()).toBe(false);
   });
 });
 

@@ -11,7 +11,7 @@ export const common = {
   goHome: 'Go to my programs',
   blockCount_one: '{{count}} block',
   blockCount_other: '{{count}} blocks',
-  cardNotRecognised: 'Card not recognised',
+  cardNotRecognized: 'Card not recognised',
   /** Keyed by the `EditResult` values that refuse an edit. */
   editRefused: {
     'block-limit': 'This program is full. It can hold 200 blocks.',
