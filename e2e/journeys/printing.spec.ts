@@ -9,10 +9,10 @@ import { CARD_WIDTH } from '../../lib/printing/svg-elements';
 import { loadPrintDocument } from '../../scripts/load-print-document';
 import { expect, test } from '../support/app';
 
-const MILLIMETRES_PER_POINT = 25.4 / 72;
+const MILLIMETERS_PER_POINT = 25.4 / 72;
 const ALL_MARKER_IDS = CARDS.map((card) => card.markerId);
 
-const getPageWidth = (paper) => PAGE_SIZES[paper].widthPoints * MILLIMETRES_PER_POINT;
+const getPageWidth = (paper) => PAGE_SIZES[paper].widthPoints * MILLIMETERS_PER_POINT;
 
 function decodeLuminance(png: Buffer) {
   const { data: rgba, width, height } = PNG.sync.read(png);
@@ -24,8 +24,8 @@ function decodeLuminance(png: Buffer) {
 }
 
 /** Shows the double-sided deck. Returns the locators of its front pages and back pages. */
-async function openDeck(page: Page, paper, pixelsPerMillimetre: number) {
-  const width = Math.round(getPageWidth(paper) * pixelsPerMillimetre);
+async function openDeck(page: Page, paper, pixelsPerMillimeter: number) {
+  const width = Math.round(getPageWidth(paper) * pixelsPerMillimeter);
   await page.setViewportSize({ width, height: 2 * width });
   await loadPrintDocument(page, { ...DEFAULT_PRINT_OPTIONS, paper });
   return {
@@ -63,19 +63,19 @@ function measureMarkers(pages: Locator, paper) {
   );
 }
 
-for (const pixelsPerMillimetre of [1.5, 4, 8]) {
-  test(`both faces have the 33 markers and no other at ${pixelsPerMillimetre} px/mm`, async ({
+for (const pixelsPerMillimeter of [1.5, 4, 8]) {
+  test(`both faces have the 33 markers and no other at ${pixelsPerMillimeter} px/mm`, async ({
     page,
   }) => {
-    const { frontPages, backPages } = await openDeck(page, 'a4', pixelsPerMillimetre);
+    const { frontPages, backPages } = await openDeck(page, 'a4', pixelsPerMillimeter);
     expect(await detectMarkerIds(frontPages)).toEqual(ALL_MARKER_IDS);
     expect(await detectMarkerIds(backPages)).toEqual(ALL_MARKER_IDS);
   });
 }
 
 test('the panel of a distant, blurred card is not read as marker 17', async ({ page }) => {
-  for (const pixelsPerMillimetre of [0.6, 0.75, 0.9, 1]) {
-    const { frontPages } = await openDeck(page, 'a4', pixelsPerMillimetre);
+  for (const pixelsPerMillimeter of [0.6, 0.75, 0.9, 1]) {
+    const { frontPages } = await openDeck(page, 'a4', pixelsPerMillimeter);
     await page.addStyleTag({ content: 'svg { filter: blur(1.5px); transform: scaleX(0.85) }' });
     // Hides the real markers and the barcodes, which leaves nothing to detect.
     await page.addStyleTag({ content: 'path[fill="#000000"] { display: none }' });

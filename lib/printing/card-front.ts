@@ -9,7 +9,7 @@ export const FRONT_MARKER = { left: 52, top: 516, size: 200 };
 export const BARCODE = { centerX: CENTER_X, top: 754, height: 86 };
 const ICON = { centerY: 222, size: 176, haloRadius: 122 };
 const LABEL = { baseline: 412, maxFontSize: 64, maxWidth: 510 };
-const DESCRIPTION = { left: 288, fontSize: 25, lineHeight: 32, maxLineLength: 23 };
+const DESCRIPTION = { left: 288, fontSize: 28, lineHeight: 34, maxLineLength: 21 };
 const LUCIDE_VIEW_BOX_SIZE = 24;
 const AVERAGE_GLYPH_WIDTH_EM = 0.54;
 
