@@ -1,12 +1,14 @@
 import { useEffect, type ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Mascot } from '@/components/ui/mascot';
 import { mergeClassNames } from '@/components/ui/merge-class-names';
 import { Panel } from '@/components/ui/panel';
-import { Text } from '@/components/ui/text';
+import { MAX_COMPACT_FONT_SCALE, Text } from '@/components/ui/text';
 import { useAnnouncement } from '@/components/ui/use-announcement';
 import { useFeedback } from '@/lib/feedback/use-feedback';
 import type { RunOutcome } from '@/lib/robot/describe-run';
+
+const MAX_WINDOW_HEIGHT_FRACTION = 0.34;
 
 const PRESENTATIONS = {
   done: {
@@ -26,16 +28,22 @@ const PRESENTATIONS = {
 export function OutcomePanel({ phase, title, message, errorText }: RunOutcome): ReactElement {
   const playFeedback = useFeedback();
   const { expression, className, feedback } = PRESENTATIONS[phase];
+  const maxHeight = useWindowDimensions().height * MAX_WINDOW_HEIGHT_FRACTION;
 
   useAnnouncement([title, message, errorText].filter(Boolean).join('. '));
   useEffect(() => playFeedback(feedback), [playFeedback, feedback]);
 
   return (
-    <Panel className={mergeClassNames('max-h-48 min-h-24', className)}>
+    <Panel className={mergeClassNames('min-h-24', className)} style={{ maxHeight }}>
       <ScrollView contentContainerClassName="grow flex-row items-center gap-3 px-4 py-3">
         <Mascot size={64} expression={expression} />
         <View className="flex-1">
-          <Text variant={phase === 'error' ? 'heading' : 'title'}>{title}</Text>
+          <Text
+            variant={phase === 'error' ? 'heading' : 'title'}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          >
+            {title}
+          </Text>
           {message !== null && <Text className="leading-5">{message}</Text>}
           {errorText !== null && <Text className="mt-1 font-mono text-sm">{errorText}</Text>}
         </View>
