@@ -15,6 +15,15 @@ describe('the Builder at 200 blocks', () => {
     expect(listRowLabels(listRendered())).toEqual(['Block 3: Forward, 21 cm, inside 1 block']);
   });
 
+  it('draws only the lifted block again at a lift', async () => {
+    await renderBuilder(LARGEST_PROGRAM);
+    const listRendered = trackRenders();
+
+    await liftBlock(5);
+
+    expect(listRendered().filter(({ props }) => props.children === '20\u00a0cm')).toHaveLength(1);
+  });
+
   it('renders nothing between lift and drop', async () => {
     await renderBuilder(LARGEST_PROGRAM);
     await liftBlock(2);

@@ -1,5 +1,5 @@
 import { clsx } from 'clsx';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View, type TextStyle } from 'react-native';
 import { Text } from '@/components/ui/text';
 import { useThemeColors } from '@/components/ui/use-theme-colors';
@@ -24,14 +24,17 @@ function createFontProps(fontSize: number): { allowFontScaling: false; style: Te
   return { allowFontScaling: false, style: { fontSize, lineHeight: fontSize * LINE_HEIGHT } };
 }
 
-interface BlockBodyProps {
-  view: BlockView;
+interface BlockBodyProps extends BlockView {
   width: number;
   height: number;
 }
 
 /** The colored block: its shape, icon, label and value pill. */
-export function BlockBody({ view, width, height }: BlockBodyProps): ReactElement {
+export const BlockBody = memo(function BlockBody({
+  width,
+  height,
+  ...view
+}: BlockBodyProps): ReactElement {
   const { block, role, depth, mark } = view;
   const colors = useThemeColors();
   const fontScale = useFontScale();
@@ -109,4 +112,4 @@ export function BlockBody({ view, width, height }: BlockBodyProps): ReactElement
       </View>
     </View>
   );
-}
+});

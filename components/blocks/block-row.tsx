@@ -19,7 +19,7 @@ export const BlockRow = memo(function BlockRow({
   return (
     <View accessible role="listitem" aria-label={describeBlock(view)} className="flex-row">
       <BlockGutter position={view.block.position} mark={view.mark} />
-      <BlockBody view={view} width={rowWidth - GUTTER_WIDTH - RIGHT_MARGIN} height={rowHeight} />
+      <BlockBody {...view} width={rowWidth - GUTTER_WIDTH - RIGHT_MARGIN} height={rowHeight} />
     </View>
   );
 });

@@ -46,7 +46,8 @@ export function DragOverlay({
       {views.map((view) => (
         <BlockBody
           key={view.block.id}
-          view={{ ...view, depth: view.depth - liftedDepth }}
+          {...view}
+          depth={view.depth - liftedDepth}
           width={blockWidth}
           height={rowHeight}
         />

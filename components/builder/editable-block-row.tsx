@@ -19,13 +19,22 @@ interface EditableBlockRowProps extends BlockView, RowMotion {
   onSelect: (blockId: string) => void;
 }
 
-export const EditableBlockRow = memo(function EditableBlockRow(
-  props: EditableBlockRowProps,
-): ReactElement {
-  const { block, mark, blockWidth, rowHeight, drag, isLastGroup, isLocked, actions, onSelect } =
-    props;
+export const EditableBlockRow = memo(function EditableBlockRow({
+  rowIndex,
+  rowHeight,
+  isNew,
+  drag,
+  targetIndex,
+  blockWidth,
+  isLastGroup,
+  isLocked,
+  actions,
+  onSelect,
+  ...view
+}: EditableBlockRowProps): ReactElement {
+  const { block, mark } = view;
   const { t } = useTranslation();
-  const motionStyle = useRowMotion(props);
+  const motionStyle = useRowMotion({ rowIndex, rowHeight, isNew, drag, targetIndex });
   const commands = getBlockCommands(actions, block, isLastGroup).filter(
     (command) => command.isAvailable,
   );
@@ -43,7 +52,7 @@ export const EditableBlockRow = memo(function EditableBlockRow(
         >
           <Pressable
             role="button"
-            aria-label={describeBlock(props)}
+            aria-label={describeBlock(view)}
             accessibilityHint={t('builder.blockHint')}
             accessibilityActions={commands.map(({ name }) => ({
               name,
@@ -58,7 +67,7 @@ export const EditableBlockRow = memo(function EditableBlockRow(
             delayLongPress={LONG_PRESS_MS}
             className="active:opacity-80"
           >
-            <BlockBody view={props} width={blockWidth} height={rowHeight} />
+            <BlockBody {...view} width={blockWidth} height={rowHeight} />
           </Pressable>
         </SwipeToRemove>
       </Animated.View>

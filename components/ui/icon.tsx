@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import type { ColorToken } from '@/lib/theme/theme-colors';
 import { useThemeColors } from './use-theme-colors';
 
@@ -11,7 +11,11 @@ interface IconProps {
   size?: number;
 }
 
-export function Icon({ icon: Glyph, color = 'foreground', size = 24 }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  icon: Glyph,
+  color = 'foreground',
+  size = 24,
+}: IconProps): ReactElement {
   const colors = useThemeColors();
   return <Glyph color={colors[color]} size={size} strokeWidth={ICON_STROKE_WIDTH} />;
-}
+});
