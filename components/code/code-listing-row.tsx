@@ -46,7 +46,11 @@ export const CodeListingRow = memo(function CodeListingRow({
           {row.isContinuation ? '…' : row.lineNumber}
         </Text>
       </View>
-      <Text allowFontScaling={false} className="flex-1 pl-1 font-mono" style={textStyle}>
+      <Text
+        allowFontScaling={false}
+        className="flex-1 pl-1 font-mono text-code-plain"
+        style={textStyle}
+      >
         <ColoredTokens tokens={row.tokens} />
       </Text>
     </View>

@@ -76,7 +76,7 @@ export function CodeListing({ code, activeLine, errorLine }: CodeListingProps): 
           )}
           getItemLayout={(_, index) => ({ index, length: lineHeight, offset: getRowOffset(index) })}
           initialNumToRender={40}
-          windowSize={5}
+          windowSize={3}
           indicatorStyle="white"
           contentContainerStyle={{ paddingVertical: VERTICAL_PADDING }}
         />

@@ -8,7 +8,7 @@ import { ColoredTokens } from './colored-tokens';
 export function CodeSnippet({ code }: { code: string }): ReactElement {
   return (
     <View className="rounded-2xl bg-code px-4 py-3">
-      <Text className="font-mono text-sm leading-6">
+      <Text className="font-mono text-sm leading-6 text-code-plain">
         <ColoredTokens tokens={tokenizePython(code)} />
       </Text>
     </View>

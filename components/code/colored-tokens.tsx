@@ -1,21 +1,21 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { Text } from 'react-native';
-import type { Token, TokenKind } from '@/lib/python/tokenize-python';
+import { useThemeColors } from '@/components/ui/use-theme-colors';
+import type { Token } from '@/lib/python/tokenize-python';
 
-const CLASS_NAME_BY_KIND: Record<TokenKind, string> = {
-  plain: 'text-code-plain',
-  keyword: 'text-code-keyword',
-  function: 'text-code-function',
-  string: 'text-code-string',
-  number: 'text-code-number',
-  comment: 'text-code-comment',
-};
-
-/** Spans for use inside a `Text`, from which they inherit the font. */
-export function ColoredTokens({ tokens }: { tokens: readonly Token[] }): ReactElement[] {
-  return tokens.map(({ kind, text }, index) => (
-    <Text key={index} className={CLASS_NAME_BY_KIND[kind]}>
-      {text}
-    </Text>
-  ));
+/**
+ * Spans for use inside a `Text`, from which they inherit the font and the color of plain tokens.
+ * They take `style`, because a class name adds a theme subscription to each of many spans.
+ */
+export function ColoredTokens({ tokens }: { tokens: readonly Token[] }): ReactNode {
+  const colors = useThemeColors();
+  return tokens.map(({ kind, text }, index) =>
+    kind === 'plain' ? (
+      text
+    ) : (
+      <Text key={index} style={{ color: colors[`code-${kind}`] }}>
+        {text}
+      </Text>
+    ),
+  );
 }
