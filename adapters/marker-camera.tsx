@@ -30,7 +30,7 @@ function getPreviewStyle(geometry: FrameGeometry, previewSize: Size): ViewStyle 
 }
 
 export function MarkerCamera<Detection>(props: MarkerCameraProps<Detection>): ReactNode {
-  const { previewSize, resolution, isActive, isTorchOn, detect, onError } = props;
+  const { previewSize, resolution, isActive, isTorchOn, analyzeFrame, onError } = props;
   const device = useCameraDevice('back');
   const cameraRef = useRef<CameraRef>(null);
   const [isRunning, setIsRunning] = useState(false);
@@ -60,7 +60,11 @@ export function MarkerCamera<Detection>(props: MarkerCameraProps<Detection>): Re
     (frame: Frame) => {
       'worklet';
       try {
-        scheduleOnRN(reportDetection, detect(readLuminanceFrame(frame)), readFrameGeometry(frame));
+        scheduleOnRN(
+          reportDetection,
+          analyzeFrame(readLuminanceFrame(frame)),
+          readFrameGeometry(frame),
+        );
       } catch (error) {
         // VisionCamera logs an exception from this callback, but does not pass it to `onError`.
         scheduleOnRN(reportFrameError);
@@ -69,7 +73,7 @@ export function MarkerCamera<Detection>(props: MarkerCameraProps<Detection>): Re
         frame.dispose();
       }
     },
-    [detect, reportDetection, reportFrameError],
+    [analyzeFrame, reportDetection, reportFrameError],
   );
 
   const frameOutput = useFrameOutput({

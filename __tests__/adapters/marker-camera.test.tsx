@@ -46,7 +46,7 @@ function renderCamera(overrides = {}) {
     resolution: RESOLUTION,
     isActive: true,
     isTorchOn: false,
-    detect: detectMarker,
+    analyzeFrame: detectMarker,
     onDetect: jest.fn(),
     onError: jest.fn(),
     ...overrides,

@@ -10,7 +10,7 @@ interface BlockCommand {
   name: 'moveUp' | 'moveDown' | 'duplicate' | 'remove';
   icon: LucideIcon;
   isAvailable: boolean;
-  execute: () => void;
+  executeCommand: () => void;
 }
 
 /** The alternatives to gestures: the buttons of the block sheet, and the row's accessibility actions. */
@@ -25,25 +25,25 @@ export function getBlockCommands(
       name: 'moveUp',
       icon: ArrowUp,
       isAvailable: index > 0,
-      execute: () => actions.shiftBlock(index, -1),
+      executeCommand: () => actions.shiftBlock(index, -1),
     },
     {
       name: 'moveDown',
       icon: ArrowDown,
       isAvailable: !isLastGroup,
-      execute: () => actions.shiftBlock(index, 1),
+      executeCommand: () => actions.shiftBlock(index, 1),
     },
     {
       name: 'duplicate',
       icon: Copy,
       isAvailable: true,
-      execute: () => actions.duplicateBlock(index),
+      executeCommand: () => actions.duplicateBlock(index),
     },
     {
       name: 'remove',
       icon: Trash2,
       isAvailable: true,
-      execute: () => actions.removeBlock(blockId),
+      executeCommand: () => actions.removeBlock(blockId),
     },
   ];
 }

@@ -53,7 +53,7 @@ function BlockSheetContent({
       )}
       <Panel className="flex-row px-1 py-1.5">
         {getBlockCommands(actions, block, index + groupSize === blocks.length).map(
-          ({ name, icon, isAvailable, execute }) => (
+          ({ name, icon, isAvailable, executeCommand }) => (
             <ToolButton
               key={name}
               icon={icon}
@@ -63,7 +63,7 @@ function BlockSheetContent({
               isDestructive={name === 'remove'}
               className="flex-auto"
               onPress={() => {
-                execute();
+                executeCommand();
                 // Their result, or the toast that refuses it, is behind the sheet.
                 if (name === 'duplicate' || name === 'remove') onClose();
               }}

@@ -59,7 +59,7 @@ export const EditableBlockRow = memo(function EditableBlockRow({
               label: t(`builder.action.${name}`),
             }))}
             onAccessibilityAction={({ nativeEvent }) =>
-              commands.find(({ name }) => name === nativeEvent.actionName)?.execute()
+              commands.find(({ name }) => name === nativeEvent.actionName)?.executeCommand()
             }
             onPress={isLocked ? explainLock : () => onSelect(block.id)}
             // A long press starts the list's drag, and must not end as a tap.

@@ -37,7 +37,7 @@ export function MarkerScanner({
       <MarkerCamera
         {...cameraProps}
         resolution={RESOLUTION}
-        detect={detectMarker}
+        analyzeFrame={detectMarker}
         onDetect={scanFrame}
       />
       <ScanOverlay

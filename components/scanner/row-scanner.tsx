@@ -37,7 +37,7 @@ export function RowScanner({
         {...cameraProps}
         isActive={cameraProps.isActive && !isInReview}
         resolution={RESOLUTION}
-        detect={detectMarkers}
+        analyzeFrame={detectMarkers}
         onDetect={scanMarkers}
       />
       <RowOutlines row={row} />

@@ -16,7 +16,7 @@ export function FakeMarkerCamera<Detection>({
   resolution,
   isActive,
   isTorchOn,
-  detect,
+  analyzeFrame,
   onDetect,
   onError,
 }: MarkerCameraProps<Detection> & { controls: CameraControlsStore }): ReactElement {
@@ -27,8 +27,12 @@ export function FakeMarkerCamera<Detection>({
     const isPortrait = previewSize.height > previewSize.width;
     const geometry: FrameGeometry = { ...resolution, rotation: isPortrait ? 90 : 0 };
     const cards = layOutCards(cardRows, 'back', previewSize);
-    return { cards, geometry, detection: detect(renderTableFrame(cards, geometry, previewSize)) };
-  }, [cardRows, detect, previewSize, resolution]);
+    return {
+      cards,
+      geometry,
+      detection: analyzeFrame(renderTableFrame(cards, geometry, previewSize)),
+    };
+  }, [cardRows, analyzeFrame, previewSize, resolution]);
 
   useFrameTimer(isActive, () => {
     if (controls.getState().isMarkerCameraFailing) onError();
@@ -38,7 +42,7 @@ export function FakeMarkerCamera<Detection>({
   return (
     <>
       <TableView cards={cards} isTorchOn={isTorchOn} />
-      <CardTray controls={controls} isRowMode={detect === detectMarkers} />
+      <CardTray controls={controls} isRowMode={analyzeFrame === detectMarkers} />
     </>
   );
 }

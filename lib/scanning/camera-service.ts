@@ -22,7 +22,7 @@ export interface MarkerCameraProps<Detection> extends CameraViewProps {
   /** A target, not a guarantee. Must be a module constant: a new object restarts the session. */
   resolution: Size;
   /** A worklet that runs on every frame, on the camera thread. It must return plain data. */
-  detect: (frame: LuminanceFrame) => Detection;
+  analyzeFrame: (frame: LuminanceFrame) => Detection;
   /** Called on the JavaScript thread once per frame. */
   onDetect: (detection: Detection, geometry: FrameGeometry) => void;
 }
