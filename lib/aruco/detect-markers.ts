@@ -15,7 +15,7 @@ const MIN_FRAME_SIDE = 24;
 
 // The work limit. Its unit is one contour step and not a time, so that a frame always gives the
 // same result.
-const ALLOWED_WORK_PER_PIXEL = 0.19;
+const ALLOWED_WORK_PER_PIXEL = 0.17;
 const MIN_ALLOWED_WORK = ALLOWED_WORK_PER_PIXEL * 640 * 480;
 /** Refunded for each marker found, so that a table full of cards does not reach the limit. */
 const WORK_PER_MARKER = 1000;
