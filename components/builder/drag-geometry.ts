@@ -1,3 +1,4 @@
+import { clamp } from 'react-native-reanimated';
 import { LIST_TOP_PADDING } from '@/components/blocks/block-metrics';
 
 // A larger gap would need rows that the list has not mounted.
@@ -38,7 +39,7 @@ export function findDrag(
 export function getTargetIndex(drag: Drag, contentY: number, rowHeight: number): number {
   'worklet';
   const index = Math.round((contentY - drag.grabOffset - LIST_TOP_PADDING) / rowHeight);
-  return Math.min(Math.max(index, 0), drag.maxIndex);
+  return clamp(index, 0, drag.maxIndex);
 }
 
 /** The number of rows by which the list row at `rowIndex` moves to open the gap at `targetIndex`. */
@@ -53,7 +54,7 @@ export function getAutoscrollSpeed(fingerY: number, viewportHeight: number): num
   'worklet';
   const topDepth = Math.max(0, AUTOSCROLL_ZONE - fingerY);
   const bottomDepth = Math.max(0, fingerY - (viewportHeight - AUTOSCROLL_ZONE));
-  const fraction = Math.min(Math.max((bottomDepth - topDepth) / AUTOSCROLL_ZONE, -1), 1);
+  const fraction = clamp((bottomDepth - topDepth) / AUTOSCROLL_ZONE, -1, 1);
   return fraction * Math.abs(fraction) * MAX_AUTOSCROLL_DP_PER_MS;
 }
 

@@ -2,6 +2,7 @@ import { useCallback, useEffect, useState } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import {
+  clamp,
   useFrameCallback,
   useSharedValue,
   type FrameInfo,
@@ -81,7 +82,7 @@ export function useBlockDrag({
     .onUpdate(({ y, translationY }) => {
       const current = activeDrag.get();
       if (!current) return;
-      fingerY.set(Math.min(Math.max(y, 0), viewportHeight));
+      fingerY.set(clamp(y, 0, viewportHeight));
       targetIndex.set(getTargetIndex(current, fingerY.get() + scrollOffset.get(), rowHeight));
       if (Math.abs(translationY) > AUTOSCROLL_MIN_TRAVEL) hasMoved.set(true);
     })
@@ -107,7 +108,7 @@ export function useBlockDrag({
         getAutoscrollSpeed(fingerY.get(), viewportHeight) * (timeSincePreviousFrame ?? 0);
       const rowCount = current.maxIndex + current.gapRowCount;
       const maxOffset = Math.max(offset, (rowCount + 1) * rowHeight - viewportHeight);
-      const nextOffset = Math.min(Math.max(offset + distance, 0), maxOffset);
+      const nextOffset = clamp(offset + distance, 0, maxOffset);
       if (nextOffset === offset) return;
       scrollOffset.set(nextOffset);
       targetIndex.set(getTargetIndex(current, fingerY.get() + nextOffset, rowHeight));
