@@ -7,13 +7,13 @@ const LONG_DRIVE = generateProgram(['go', ['wait', { durationSeconds: 30 }]]);
 
 // A comprehension is the one loop that has no hook.
 const UNSTOPPABLE_PROGRAM = `${DRIVE}
-def drive():
+def drive_far():
     try:
         car.drive_forward(200)
     except:
         pass
 
-[drive() for _ in range(10 ** 9)]
+[drive_far() for _ in range(10 ** 9)]
 `;
 
 beforeEach(() => jest.useFakeTimers());
